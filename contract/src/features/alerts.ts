@@ -1,0 +1,91 @@
+import type { InferType } from 'yup';
+
+import { limits } from '../limits';
+import * as field from '../schema/fields';
+import * as out from '../schema/records';
+import { defineRoutes } from '../schema/route';
+import { personRecord } from './accounts';
+
+export const alertCategories = [
+  'water_leak',
+  'fire_smoke',
+  'security',
+  'lift',
+  'other',
+] as const;
+export type AlertCategory = (typeof alertCategories)[number];
+
+export const alertAudiences = ['all', 'referent'] as const;
+export type AlertAudience = (typeof alertAudiences)[number];
+
+export const alertStatuses = ['active', 'acknowledged', 'resolved'] as const;
+export type AlertStatus = (typeof alertStatuses)[number];
+
+export const alertRecord = out.record({
+  id: out.string,
+  clientId: out.string,
+  communityId: out.string,
+  authorId: out.string,
+  author: personRecord,
+  category: out.oneOf(alertCategories),
+  description: out.string,
+  photoUrl: out.stringOrNull,
+  audience: out.oneOf(alertAudiences),
+  status: out.oneOf(alertStatuses),
+  note: out.stringOrNull,
+  /** When it was written, if it reached the server over 5 minutes later. */
+  raisedAt: out.timeOrNull,
+  createdAt: out.time,
+  updatedAt: out.time,
+});
+export type Alert = InferType<typeof alertRecord>;
+
+export const alertInput = field.input({
+  category: field.choice(alertCategories),
+  description: field.optionalText(limits.alertDescription),
+  audience: field.choice(alertAudiences),
+  photoUrl: field.uploadedFile(),
+});
+
+export const alertRoutes = defineRoutes({
+  listAlerts: {
+    method: 'GET',
+    path: '/communities/:communityId/alerts',
+    auth: 'session',
+    summary: 'The alerts you may see, newest first',
+    query: field.input({
+      ...field.paging,
+      status: field.choice(['unresolved', 'resolved']).optional(),
+    }),
+    response: out.page(alertRecord),
+  },
+  raiseAlert: {
+    method: 'POST',
+    path: '/communities/:communityId/alerts',
+    auth: 'session',
+    summary: 'Raise an alert',
+    body: alertInput.shape({
+      clientId: field.clientId(),
+      raisedAt: field.time(),
+    }),
+    response: alertRecord,
+  },
+  getAlert: {
+    method: 'GET',
+    path: '/alerts/:alertId',
+    auth: 'session',
+    summary: 'One alert',
+    response: alertRecord,
+  },
+  updateAlert: {
+    method: 'PATCH',
+    path: '/alerts/:alertId',
+    auth: 'session',
+    summary: "Set an alert's status and note (referents)",
+    body: field.input({
+      status: field.choice(alertStatuses),
+      note: field.optionalText(limits.note),
+    }),
+    response: alertRecord,
+  },
+});

@@ -1,0 +1,59 @@
+import type { InferType } from 'yup';
+
+import { limits } from '../limits';
+import * as field from '../schema/fields';
+import * as out from '../schema/records';
+import { defineRoutes } from '../schema/route';
+import { personRecord } from './accounts';
+import { roles } from './communities';
+
+const directoryEntryRecord = out.record({
+  userId: out.string,
+  displayName: out.string,
+  photoUrl: out.stringOrNull,
+  unitLabel: out.stringOrNull,
+  role: out.oneOf(roles),
+  skills: out.list(out.string),
+});
+export type DirectoryEntry = InferType<typeof directoryEntryRecord>;
+
+export const directoryRoutes = defineRoutes({
+  listDirectory: {
+    method: 'GET',
+    path: '/communities/:communityId/directory',
+    auth: 'session',
+    summary: 'Visible members by name, searched by name, unit or skill',
+    query: field.input({
+      ...field.paging,
+      q: field.optionalText(limits.search),
+      role: field.choice(roles).optional(),
+    }),
+    response: out.page(directoryEntryRecord),
+  },
+  getDirectoryEntry: {
+    method: 'GET',
+    path: '/communities/:communityId/directory/:userId',
+    auth: 'session',
+    summary: "A visible member's profile",
+    response: directoryEntryRecord,
+  },
+  listBlocks: {
+    method: 'GET',
+    path: '/me/blocks',
+    auth: 'session',
+    summary: 'The people you blocked, on one page',
+    response: out.page(personRecord),
+  },
+  block: {
+    method: 'PUT',
+    path: '/me/blocks/:userId',
+    auth: 'session',
+    summary: 'Block someone, in every community',
+  },
+  unblock: {
+    method: 'DELETE',
+    path: '/me/blocks/:userId',
+    auth: 'session',
+    summary: 'Unblock someone',
+  },
+});

@@ -1,0 +1,62 @@
+import type { InferType } from 'yup';
+
+import { limits } from '../limits';
+import * as field from '../schema/fields';
+import * as out from '../schema/records';
+import { defineRoutes } from '../schema/route';
+import { phoneInput } from './communities';
+
+export const infoSections = [
+  'codes',
+  'documents',
+  'rules',
+  'bins',
+  'suppliers',
+  'welcome',
+  'contacts',
+] as const;
+export type InfoSection = (typeof infoSections)[number];
+
+const infoEntryRecord = out.record({
+  id: out.string,
+  communityId: out.string,
+  section: out.oneOf(infoSections),
+  title: out.string,
+  body: out.stringOrNull,
+  fileUrl: out.stringOrNull,
+  fileName: out.stringOrNull,
+  phone: out.stringOrNull,
+  /** 1 is Monday. */
+  weekday: out.integer.nullable(),
+  updatedBy: out.string,
+  updatedAt: out.time,
+});
+export type InfoEntry = InferType<typeof infoEntryRecord>;
+
+export const infoEntryInput = field.input({
+  section: field.choice(infoSections),
+  title: field.requiredText(limits.title),
+  body: field.optionalText(limits.body),
+  fileUrl: field.uploadedFile(),
+  phone: phoneInput,
+  weekday: field.wholeNumber(1, 7).nullable(),
+});
+
+export const infoRoutes = defineRoutes({
+  listInfo: {
+    method: 'GET',
+    path: '/communities/:communityId/info',
+    auth: 'session',
+    summary: "The building's information",
+    query: field.input(field.paging),
+    response: out.page(infoEntryRecord),
+  },
+  createInfo: {
+    method: 'POST',
+    path: '/communities/:communityId/info',
+    auth: 'session',
+    summary: 'Add an entry (referents)',
+    body: infoEntryInput.shape({ clientId: field.clientId() }),
+    response: infoEntryRecord,
+  },
+});
