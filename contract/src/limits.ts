@@ -50,6 +50,7 @@ export const limits = {
   documentBytes: 100 * megabyte,
 
   alertsPerHour: 3,
+  alertWaitSeconds: (400 * day) / 1000,
   lateAlertMs: 5 * minute,
   servicesFallbackMs: 48 * hour,
   callTimeoutMs: 15_000,

@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 
 import { limits } from '../limits';
 import * as field from '../schema/fields';
+import { problem } from '../schema/problems';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
 import { personRecord } from './accounts';
@@ -20,6 +21,11 @@ export type AlertAudience = (typeof alertAudiences)[number];
 
 export const alertStatuses = ['active', 'acknowledged', 'resolved'] as const;
 export type AlertStatus = (typeof alertStatuses)[number];
+
+/** A status only moves forward. Repeating one changes the note alone. */
+export function canMoveAlert(from: AlertStatus, to: AlertStatus): boolean {
+  return alertStatuses.indexOf(to) >= alertStatuses.indexOf(from);
+}
 
 export const alertRecord = out.record({
   id: out.string,
@@ -44,7 +50,13 @@ export const alertInput = field.input({
   category: field.choice(alertCategories),
   description: field.optionalText(limits.alertDescription),
   audience: field.choice(alertAudiences),
-  photoUrl: field.uploadedFile(),
+});
+export type AlertInput = InferType<typeof alertInput>;
+
+/** Without `note` the note stays; an empty one removes it. */
+export const alertChangeInput = field.input({
+  status: field.choice(alertStatuses),
+  note: field.optionalText(limits.note),
 });
 
 export const alertRoutes = defineRoutes({
@@ -66,7 +78,9 @@ export const alertRoutes = defineRoutes({
     summary: 'Raise an alert',
     body: alertInput.shape({
       clientId: field.clientId(),
-      raisedAt: field.time(),
+      photoUrl: field.uploadedFile(),
+      /** How long it waited to be sent. Unlike a time, this is right on a phone whose clock is wrong. */
+      waitedSeconds: field.wholeNumber(0, limits.alertWaitSeconds),
     }),
     response: alertRecord,
   },
@@ -82,9 +96,16 @@ export const alertRoutes = defineRoutes({
     path: '/alerts/:alertId',
     auth: 'session',
     summary: "Set an alert's status and note (referents)",
+    body: alertChangeInput,
+    response: alertRecord,
+  },
+  attachAlertPhoto: {
+    method: 'PUT',
+    path: '/alerts/:alertId/photo',
+    auth: 'session',
+    summary: 'Add the photo to your alert, which never waits for it',
     body: field.input({
-      status: field.choice(alertStatuses),
-      note: field.optionalText(limits.note),
+      photoUrl: field.uploadedFile().required(problem('required')),
     }),
     response: alertRecord,
   },
