@@ -1,5 +1,6 @@
 import type { ErrorBody } from './errors';
 import type { Alert } from './features/alerts';
+import type { HelpRequest } from './features/help';
 import type {
   Conversation,
   Message,
@@ -34,7 +35,6 @@ export type ChangeTopic =
   | 'directory'
   | 'blocks'
   | 'conversations'
-  | 'help'
   | 'feed'
   | 'info'
   | 'reports';
@@ -47,6 +47,8 @@ export type ServerFrame =
   | ({ type: 'unread' } & UnreadCount)
   | { type: 'conversation'; conversation: Conversation }
   | { type: 'alert'; alert: Alert }
+  /** A request, or one of its replies, was added, changed or deleted. */
+  | { type: 'help'; request: HelpRequest }
   | { type: 'push'; notification: PushNotification }
   | { type: 'changed'; topic: ChangeTopic; communityId?: string; id?: string }
   | ({ type: 'refused'; clientId: string } & ErrorBody);

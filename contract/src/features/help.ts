@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 
 import { limits } from '../limits';
 import * as field from '../schema/fields';
+import { problem } from '../schema/problems';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
 import { personRecord } from './accounts';
@@ -22,20 +23,17 @@ const requestFields = {
   status: out.oneOf(['open', 'resolved', 'deleted']),
   replyCount: out.integer,
   helpfulReplyId: out.stringOrNull,
+  /** Strictly increasing within a community, in commit order. */
   createdAt: out.time,
   editedAt: out.timeOrNull,
   resolvedAt: out.timeOrNull,
+  /** Grows with each change to the request or its replies: the later copy wins. */
+  changedAt: out.time,
 };
 
-/** In lists and frames, the title and body have access codes masked. */
+/** In lists and frames, the title and body have access codes masked, and the body is an excerpt. */
 export const helpRequestRecord = out.record(requestFields);
 export type HelpRequest = InferType<typeof helpRequestRecord>;
-
-const helpDetailRecord = out.record({
-  ...requestFields,
-  muted: out.boolean,
-});
-export type HelpDetail = InferType<typeof helpDetailRecord>;
 
 const helpReplyRecord = out.record({
   id: out.string,
@@ -49,7 +47,15 @@ const helpReplyRecord = out.record({
 });
 export type HelpReply = InferType<typeof helpReplyRecord>;
 
+const helpDetailRecord = out.record({
+  ...requestFields,
+  helpfulReply: helpReplyRecord.nullable(),
+  muted: out.boolean,
+});
+export type HelpDetail = InferType<typeof helpDetailRecord>;
+
 const helpActivityRecord = out.record({
+  /** Counted up to 100. */
   unseenRequests: out.integer,
   unreadReplies: out.list(
     out.record({ requestId: out.string, count: out.integer }),
@@ -63,9 +69,14 @@ export const helpRequestInput = field.input({
   body: field.optionalText(limits.helpBody),
   photoUrl: field.uploadedFile(),
 });
+export type HelpRequestInput = InferType<typeof helpRequestInput>;
 
 export const helpReplyInput = field.input({
   body: field.requiredText(limits.reply),
+});
+
+const markInput = field.input({
+  upTo: field.time().required(problem('required')),
 });
 
 export const helpRoutes = defineRoutes({
@@ -91,11 +102,28 @@ export const helpRoutes = defineRoutes({
     body: helpRequestInput.shape({ clientId: field.clientId() }),
     response: helpDetailRecord,
   },
+  listSimilarHelp: {
+    method: 'GET',
+    path: '/communities/:communityId/similar-help',
+    auth: 'session',
+    summary: 'Up to three requests on the subject of a title, answered first',
+    query: field.input({ title: field.requiredText(limits.search) }),
+    response: out.page(helpRequestRecord),
+  },
   getHelpActivity: {
     method: 'GET',
     path: '/communities/:communityId/help-activity',
     auth: 'session',
     summary: 'Requests you have not seen, and unread replies to yours',
+    response: helpActivityRecord,
+  },
+  markHelpSeen: {
+    method: 'POST',
+    path: '/communities/:communityId/help-activity/seen',
+    auth: 'session',
+    summary:
+      'Mark requests as seen up to a `createdAt`; the mark never moves back',
+    body: markInput,
     response: helpActivityRecord,
   },
   getHelp: {
@@ -105,6 +133,27 @@ export const helpRoutes = defineRoutes({
     summary: 'One request',
     response: helpDetailRecord,
   },
+  editHelp: {
+    method: 'PATCH',
+    path: '/help/:requestId',
+    auth: 'session',
+    summary: 'Edit your request. A field left out stays as it is',
+    body: helpRequestInput.shape({
+      type: field.choice(helpTypes).optional(),
+      title: field
+        .requiredText(limits.helpTitle)
+        .optional()
+        .min(1, problem('required')),
+    }),
+    response: helpDetailRecord,
+  },
+  deleteHelp: {
+    method: 'DELETE',
+    path: '/help/:requestId',
+    auth: 'session',
+    summary: 'Delete a request with its replies (its author, or a referent)',
+    response: helpDetailRecord,
+  },
   resolveHelp: {
     method: 'POST',
     path: '/help/:requestId/resolve',
@@ -112,6 +161,30 @@ export const helpRoutes = defineRoutes({
     summary: 'Resolve your request, naming the reply that helped if you like',
     body: field.input({ replyId: field.id().nullable().optional() }),
     response: helpDetailRecord,
+  },
+  reopenHelp: {
+    method: 'POST',
+    path: '/help/:requestId/reopen',
+    auth: 'session',
+    summary: 'Open your resolved request to replies again',
+    response: helpDetailRecord,
+  },
+  muteHelp: {
+    method: 'POST',
+    path: '/help/:requestId/mute',
+    auth: 'session',
+    summary: "Stop or resume your notifications of a request's replies",
+    body: field.input({ muted: field.flag().required(problem('required')) }),
+    response: helpDetailRecord,
+  },
+  markHelpRead: {
+    method: 'POST',
+    path: '/help/:requestId/read',
+    auth: 'session',
+    summary:
+      'Mark a request as seen, and its replies as read up to a `createdAt`',
+    body: markInput,
+    response: helpActivityRecord,
   },
   listReplies: {
     method: 'GET',
@@ -128,5 +201,19 @@ export const helpRoutes = defineRoutes({
     summary: 'Reply to an open request',
     body: helpReplyInput.shape({ clientId: field.clientId() }),
     response: helpReplyRecord,
+  },
+  editReply: {
+    method: 'PATCH',
+    path: '/replies/:replyId',
+    auth: 'session',
+    summary: 'Edit your reply',
+    body: helpReplyInput,
+    response: helpReplyRecord,
+  },
+  deleteReply: {
+    method: 'DELETE',
+    path: '/replies/:replyId',
+    auth: 'session',
+    summary: 'Delete a reply (its author, or a referent)',
   },
 });

@@ -5,7 +5,7 @@ import * as field from '../schema/fields';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
 
-export const serviceRecord = out.record({
+const serviceFields = {
   id: out.string,
   city: out.string,
   category: out.string,
@@ -14,8 +14,17 @@ export const serviceRecord = out.record({
   isPaid: out.boolean,
   isDeal: out.boolean,
   url: out.string,
-});
+};
+
+export const serviceRecord = out.record(serviceFields);
 export type Service = InferType<typeof serviceRecord>;
+
+const listedServiceRecord = out.record({
+  ...serviceFields,
+  /** Whether it shares a subject with `q`. */
+  matches: out.boolean,
+});
+export type ListedService = InferType<typeof listedServiceRecord>;
 
 export const serviceRoutes = defineRoutes({
   listServices: {
@@ -26,7 +35,8 @@ export const serviceRoutes = defineRoutes({
     query: field.input({
       ...field.paging,
       q: field.optionalText(limits.search),
+      only: field.choice(['deals']).optional(),
     }),
-    response: out.page(serviceRecord),
+    response: out.page(listedServiceRecord),
   },
 });
