@@ -4,6 +4,7 @@ import { accountRoutes } from './features/accounts';
 import { alertRoutes } from './features/alerts';
 import { communityRoutes } from './features/communities';
 import { directoryRoutes } from './features/directory';
+import { editorRoutes } from './features/editor';
 import { feedRoutes } from './features/feed';
 import { fileRoutes } from './features/files';
 import { helpRoutes } from './features/help';
@@ -27,6 +28,7 @@ type Routes = typeof statusRoutes &
   typeof infoRoutes &
   typeof feedRoutes &
   typeof serviceRoutes &
+  typeof editorRoutes &
   typeof moderationRoutes &
   typeof notificationRoutes;
 
@@ -42,6 +44,7 @@ export const routes: Routes = {
   ...infoRoutes,
   ...feedRoutes,
   ...serviceRoutes,
+  ...editorRoutes,
   ...moderationRoutes,
   ...notificationRoutes,
 };

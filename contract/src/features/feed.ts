@@ -1,6 +1,8 @@
 import type { InferType } from 'yup';
 
+import { limits } from '../limits';
 import * as field from '../schema/fields';
+import { problem } from '../schema/problems';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
 import { personRecord } from './accounts';
@@ -15,6 +17,8 @@ export const feedFilters = [
   'events',
   'help',
 ] as const;
+export type FeedScope = (typeof feedScopes)[number];
+export type FeedKind = (typeof feedKinds)[number];
 export type FeedFilter = (typeof feedFilters)[number];
 
 export const feedItemRecord = out.record({
@@ -24,6 +28,7 @@ export const feedItemRecord = out.record({
   /** An open help request is listed as `help`, under the request's id. */
   kind: out.oneOf([...feedKinds, 'help']),
   title: out.string,
+  /** In lists, an excerpt with access codes masked. */
   body: out.string,
   imageUrl: out.stringOrNull,
   category: out.stringOrNull,
@@ -37,6 +42,33 @@ export const feedItemRecord = out.record({
 });
 export type FeedItem = InferType<typeof feedItemRecord>;
 
+const feedDetailRecord = feedItemRecord.shape({
+  /** The zone in which to show `eventStart`. */
+  timeZone: out.string,
+  /** `eventStart` on the clocks of that zone, such as 2027-03-28T18:00. */
+  eventLocalStart: out.stringOrNull,
+  /** Null for the editor's items. */
+  communityId: out.stringOrNull,
+});
+export type FeedDetail = InferType<typeof feedDetailRecord>;
+
+/** A time without a zone is read on the clocks of the place it is for. */
+export const eventStartInput = field
+  .optionalText(40)
+  .matches(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/, {
+    message: problem('time'),
+  });
+
+/** News with an `eventStart` is an event. */
+export const newsInput = field.input({
+  title: field.requiredText(limits.title),
+  body: field.optionalText(limits.body),
+  imageUrl: field.uploadedFile(),
+  eventStart: eventStartInput,
+  place: field.optionalText(limits.placeName),
+});
+export type NewsInput = InferType<typeof newsInput>;
+
 export const feedRoutes = defineRoutes({
   listFeed: {
     method: 'GET',
@@ -48,5 +80,34 @@ export const feedRoutes = defineRoutes({
       filter: field.choice(feedFilters).optional(),
     }),
     response: out.page(feedItemRecord),
+  },
+  createNews: {
+    method: 'POST',
+    path: '/communities/:communityId/feed',
+    auth: 'session',
+    summary: 'Post community news (referents)',
+    body: newsInput.shape({ clientId: field.clientId() }),
+    response: feedDetailRecord,
+  },
+  getFeedItem: {
+    method: 'GET',
+    path: '/feed/:itemId',
+    auth: 'session',
+    summary: 'One item, in full',
+    response: feedDetailRecord,
+  },
+  updateNews: {
+    method: 'PUT',
+    path: '/feed/:itemId',
+    auth: 'session',
+    summary: "Replace your community's news (referents)",
+    body: newsInput,
+    response: feedDetailRecord,
+  },
+  hideNews: {
+    method: 'POST',
+    path: '/feed/:itemId/hide',
+    auth: 'session',
+    summary: "Hide your community's news from everyone (referents)",
   },
 });

@@ -4,7 +4,7 @@ import * as field from '../schema/fields';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
 
-const uploadRecord = out.record({ url: out.string, name: out.string });
+export const uploadRecord = out.record({ url: out.string, name: out.string });
 export type Upload = InferType<typeof uploadRecord>;
 
 export const fileRoutes = defineRoutes({

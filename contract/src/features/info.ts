@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 
 import { limits } from '../limits';
 import * as field from '../schema/fields';
+import { problem } from '../schema/problems';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
 import { phoneInput } from './communities';
@@ -36,11 +37,24 @@ export type InfoEntry = InferType<typeof infoEntryRecord>;
 export const infoEntryInput = field.input({
   section: field.choice(infoSections),
   title: field.requiredText(limits.title),
-  body: field.optionalText(limits.body),
+  body: field.optionalText(limits.body).when('section', {
+    is: 'codes',
+    then: body => body.required(problem('required')),
+  }),
   fileUrl: field.uploadedFile(),
   phone: phoneInput,
   weekday: field.wholeNumber(1, 7).nullable(),
 });
+export type InfoEntryInput = InferType<typeof infoEntryInput>;
+
+/** By section, then bin days by weekday, then oldest first: ids grow with time. */
+export function compareInfoEntries(a: InfoEntry, b: InfoEntry): number {
+  return (
+    infoSections.indexOf(a.section) - infoSections.indexOf(b.section) ||
+    (a.weekday ?? 8) - (b.weekday ?? 8) ||
+    (a.id < b.id ? -1 : 1)
+  );
+}
 
 export const infoRoutes = defineRoutes({
   listInfo: {
@@ -58,5 +72,19 @@ export const infoRoutes = defineRoutes({
     summary: 'Add an entry (referents)',
     body: infoEntryInput.shape({ clientId: field.clientId() }),
     response: infoEntryRecord,
+  },
+  updateInfo: {
+    method: 'PUT',
+    path: '/info/:entryId',
+    auth: 'session',
+    summary: 'Replace an entry (referents)',
+    body: infoEntryInput,
+    response: infoEntryRecord,
+  },
+  deleteInfo: {
+    method: 'DELETE',
+    path: '/info/:entryId',
+    auth: 'session',
+    summary: 'Delete an entry, and its file (referents)',
   },
 });
