@@ -1,4 +1,9 @@
 export { palettes, type ColorName, type Colors } from './colors';
 export { defineStyles, useColors, useScheme } from './theme';
 export { radius, size, space } from './tokens';
-export { typography, type TextVariant } from './typography';
+export {
+  barTextScale,
+  barTypography,
+  typography,
+  type TextVariant,
+} from './typography';

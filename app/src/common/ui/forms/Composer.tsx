@@ -1,0 +1,184 @@
+import { fitsCharacters } from '@doorstep/contract';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, useWindowDimensions, View } from 'react-native';
+import type { LocalFile } from '~/services';
+import {
+  defineStyles,
+  radius,
+  size,
+  space,
+  typography,
+  useColors,
+} from '~/styles';
+import { IconButton } from '../buttons/IconButton';
+import { useToast } from '../overlays/Toasts';
+import { AttachedPhoto } from '../photos/AttachedPhoto';
+import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { errorText } from '../states/errorText';
+import { CharacterCount } from './CharacterCount';
+import { FieldError } from './FieldError';
+import { bareInput, sendOnEnter, useGrowth } from './textInput';
+import { problemText } from './useSchemaForm';
+
+interface Props {
+  label: string;
+  placeholder?: string;
+  sendLabel?: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  maxCharacters: number;
+  /** Offers to attach a photo. */
+  withPhoto?: boolean;
+  /** Takes the trimmed text. The composer empties at once, and fills again if this throws. */
+  onSend: (text: string, photo: LocalFile | null) => unknown;
+  /** Above the capsule: what is being quoted or edited. */
+  children?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** The capsule at the foot of a thread or of replies. Pass it as a Screen's footer. */
+export function Composer({
+  label,
+  placeholder = label,
+  sendLabel,
+  value,
+  onChangeText,
+  maxCharacters,
+  withPhoto,
+  onSend,
+  children,
+  ref,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const toast = useToast();
+  const pick = usePhotoPicker();
+  const { height } = useWindowDimensions();
+  const input = useRef<TextInput>(null);
+  const [photo, setPhoto] = useState<LocalFile | null>(null);
+  const [focused, setFocused] = useState(false);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  useGrowth(input, value);
+
+  const text = value.trim();
+  const fits = fitsCharacters(text, maxCharacters);
+  const sendable = fits && (text !== '' || photo !== null);
+
+  async function send(): Promise<void> {
+    if (!sendable) return;
+    onChangeText('');
+    setPhoto(null);
+    input.current?.focus();
+    try {
+      await onSend(text, photo);
+    } catch (error) {
+      onChangeText(value);
+      setPhoto(photo);
+      toast(errorText(error), { tone: 'danger' });
+    }
+  }
+
+  return (
+    <View style={styles.dock}>
+      {children}
+      {photo && (
+        <AttachedPhoto
+          localUri={photo.uri}
+          height={72}
+          onRemove={() => setPhoto(null)}
+        />
+      )}
+      {!fits && (
+        <FieldError
+          message={problemText({
+            key: 'tooLong',
+            values: { max: maxCharacters },
+          })}
+        />
+      )}
+      <View style={styles.count}>
+        <CharacterCount text={value} max={maxCharacters} />
+      </View>
+      <View
+        style={[
+          styles.capsule,
+          focused && styles.focused,
+          !withPhoto && styles.withoutPhoto,
+        ]}>
+        {withPhoto && (
+          <IconButton
+            icon="add-photo-alternate"
+            label={t('photo.add')}
+            color="muted"
+            onPress={() => pick(setPhoto)}
+          />
+        )}
+        <TextInput
+          ref={input}
+          multiline
+          aria-label={label}
+          placeholder={placeholder}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          value={value}
+          onChangeText={onChangeText}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[
+            typography.body,
+            bareInput,
+            styles.input,
+            { maxHeight: Math.max(height / 5, 88) },
+          ]}
+          {...sendOnEnter(() => void send())}
+        />
+        <IconButton
+          icon="send"
+          label={sendLabel ?? t('send')}
+          color={sendable ? 'accent' : 'muted'}
+          disabled={!sendable}
+          onPress={() => void send()}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  dock: {
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    paddingTop: space.xs,
+    paddingBottom: space.s,
+    backgroundColor: colors.page,
+  },
+  count: { alignItems: 'flex-end', paddingHorizontal: space.m },
+  capsule: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+  withoutPhoto: { paddingLeft: space.l },
+  focused: { borderColor: colors.accent },
+  input: {
+    flex: 1,
+    minHeight: size.target,
+    paddingTop: 11,
+    paddingBottom: 11,
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,47 @@
+import { useLayoutEffect, type RefObject } from 'react';
+import type { TextInput, TextInputProps, TextStyle } from 'react-native';
+
+/** Fits a textarea to its text, between its style's minimum and maximum heights. */
+export function useGrowth(
+  input: RefObject<TextInput | null>,
+  text: string,
+): void {
+  useLayoutEffect(() => {
+    const area: unknown = input.current;
+    if (!(area instanceof HTMLTextAreaElement) || !area.parentElement) return;
+    // Holding the frame's height while measuring keeps the page from scrolling.
+    const frame = area.parentElement.style;
+    frame.height = `${area.parentElement.offsetHeight}px`;
+    area.rows = 1;
+    area.style.height = 'auto';
+    if (text && area.scrollHeight > 0)
+      area.style.height = `${area.scrollHeight}px`;
+    frame.height = '';
+  }, [input, text]);
+}
+
+/** With a real keyboard, Enter sends and Shift+Enter starts a new line. */
+export function sendOnEnter(send: () => void): TextInputProps {
+  return {
+    onKeyPress(event) {
+      const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+      if (
+        key !== 'Enter' ||
+        shiftKey ||
+        isComposing ||
+        matchMedia('(pointer: coarse)').matches
+      )
+        return;
+      event.preventDefault();
+      send();
+    },
+  };
+}
+
+/** The field's frame shows the focus instead. */
+export const bareInput: TextStyle = {
+  paddingHorizontal: 0,
+  minWidth: 0,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};

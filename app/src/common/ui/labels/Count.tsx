@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { defineStyles, radius } from '~/styles';
+import { Text } from '../typography/Text';
+
+const highestShown = 99;
+
+/** A number in a disc, or nothing for zero. The control that holds it says what it counts. */
+export function Count({ value }: { value: number }): ReactElement | null {
+  const styles = useStyles();
+  if (value <= 0) return null;
+  return (
+    <View style={styles.disc}>
+      <Text variant="captionStrong" color="onAccent" capped>
+        {value > highestShown ? `${highestShown}+` : value}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  disc: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+}));
