@@ -3,10 +3,12 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 
 import { buildServer } from './server';
 import { fingerprint } from './sources';
+import { buildViewer } from './viewer';
 import { buildWeb } from './web';
 
 const steps = [
   { name: 'server', from: ['server', 'contract'], build: buildServer },
+  { name: 'viewer', from: ['server/viewer'], build: buildViewer },
   { name: 'web', from: ['app', 'contract'], build: buildWeb },
 ];
 const wanted = process.argv.slice(2);

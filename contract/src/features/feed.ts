@@ -6,6 +6,7 @@ import { problem } from '../schema/problems';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
 import { personRecord } from './accounts';
+import { helpRequestRecord } from './help';
 
 export const feedScopes = ['city', 'neighbourhood', 'community'] as const;
 export const feedKinds = ['news', 'event', 'association', 'shop'] as const;
@@ -39,6 +40,8 @@ export const feedItemRecord = out.record({
   author: personRecord.nullable(),
   createdAt: out.time,
   hidden: out.boolean,
+  /** The whole request, where `kind` is `help`. */
+  request: helpRequestRecord.nullable(),
 });
 export type FeedItem = InferType<typeof feedItemRecord>;
 
