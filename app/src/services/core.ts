@@ -1,0 +1,23 @@
+// The services that need neither React Native nor a browser, so Node can run them.
+export type { Api } from './api/Api';
+export { ApiError, type ApiErrorCode } from './api/ApiError';
+export { CacheWriter } from './cache/CacheWriter';
+export { refreshQueries } from './cache/queryClient';
+export { communityKey, unsaved } from './cache/queryKeys';
+export { createServices, type AppServices } from './createServices';
+export type { Device, LocalFile } from './device/types';
+export {
+  defineOutboxKind,
+  type Delivery,
+  type OutboxItem,
+  type OutboxKind,
+  type Outcome,
+  type Reason,
+} from './outbox/types';
+export type { PushGateway } from './push/PushGateway';
+export type { SessionState } from './session/Session';
+export type { Services, SyncModule } from './types';
+export { Chore } from './util/Chore';
+export { Observable, type Cancel, type Watchable } from './util/Observable';
+export { sameOrNext, select } from './util/select';
+export { Turns } from './util/Turns';

@@ -1,0 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { Picked } from './pickPhoto';
+
+export async function pickDocument(): Promise<Picked> {
+  const { assets } = await getDocumentAsync({
+    type: ['application/pdf', 'image/*'],
+    base64: false,
+  });
+  const asset = assets?.[0];
+  if (!asset) return { status: 'cancelled' };
+  const { uri, name, mimeType = 'application/octet-stream', file } = asset;
+  return { status: 'picked', file: { uri, name, mimeType, blob: file } };
+}

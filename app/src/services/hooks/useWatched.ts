@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { Watchable } from '../util/Observable';
+
+export function useWatched<T>({ subscribe, get }: Watchable<T>): T {
+  return useSyncExternalStore(subscribe, get);
+}

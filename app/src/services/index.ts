@@ -1,0 +1,20 @@
+export * from './core';
+export { reportCrash, startCrashReports } from './crashes/crashReports';
+export { createDevice } from './device/createDevice';
+export type { FileSource } from './files/filePath';
+export { pickDocument } from './files/pickDocument';
+export { pickPhoto, type Picked } from './files/pickPhoto';
+export { useFileSource } from './files/useFileSource';
+export { useDraft } from './hooks/useDraft';
+export { useIsOffline } from './hooks/useIsOffline';
+export { useOutboxItems, useUnsentCount } from './hooks/useOutbox';
+export { usePushPermission } from './hooks/usePushPermission';
+export {
+  useActiveCommunity,
+  useMe,
+  useMemberships,
+  useSession,
+} from './hooks/useSession';
+export { useWatched } from './hooks/useWatched';
+export { openExternal } from './links/openExternal';
+export { ServicesProvider, useServices } from './ServicesProvider';

@@ -1,0 +1,1 @@
+export { openURL as launchUrl } from 'expo-linking';
