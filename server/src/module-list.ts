@@ -1,0 +1,13 @@
+import { accountsModule } from './modules/accounts';
+import { communitiesModule } from './modules/communities';
+import { filesModule } from './modules/files';
+import type { Module } from './platform/module';
+import { statusModule } from './platform/status';
+
+/** From low to high: a module imports only those above it in this list. */
+export const modules: readonly Module[] = [
+  statusModule,
+  filesModule,
+  accountsModule,
+  communitiesModule,
+];

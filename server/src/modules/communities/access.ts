@@ -1,0 +1,80 @@
+import type { Role } from '@doorstep/contract';
+import type { Db } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
+import { Refusal } from '../../platform/refusal';
+
+export type CommunityRow = Tables['communities'];
+
+export interface Access {
+  community: CommunityRow;
+  role: Role;
+  isReferent: boolean;
+}
+
+/**
+ * Null unless the person is an active member. Given a transaction, it locks
+ * their membership: a removal waits for the write in hand, and so do their own
+ * other writes, which makes "count, then insert" safe.
+ */
+export async function findAccess(
+  db: Db,
+  userId: string,
+  communityId: string,
+): Promise<Access | null> {
+  const row = await db
+    .selectFrom('memberships')
+    .innerJoin('communities', 'communities.id', 'memberships.communityId')
+    .selectAll('communities')
+    .select('memberships.role')
+    .where('memberships.userId', '=', userId)
+    .where('memberships.communityId', '=', communityId)
+    .where('memberships.status', '=', 'active')
+    .$if(db.isTransaction, query => query.forNoKeyUpdate('memberships'))
+    .executeTakeFirst();
+  if (!row) return null;
+  const { role, ...community } = row;
+  return { community, role, isReferent: role === 'referent' };
+}
+
+/** To anyone but an active member, a community does not exist. */
+export async function accessCommunity(
+  db: Db,
+  userId: string,
+  communityId: string,
+): Promise<Access> {
+  const access = await findAccess(db, userId, communityId);
+  if (!access) throw new Refusal('not_found');
+  return access;
+}
+
+export async function accessAsReferent(
+  db: Db,
+  userId: string,
+  communityId: string,
+): Promise<Access> {
+  const access = await accessCommunity(db, userId, communityId);
+  if (!access.isReferent) throw new Refusal('referents_only');
+  return access;
+}
+
+/** Whether one person, as an active member, has ever had the other next door. */
+export async function isNeighbourOf(
+  db: Db,
+  readerId: string,
+  userId: string,
+): Promise<boolean> {
+  const shared = await db
+    .selectFrom('memberships as mine')
+    .innerJoin(
+      'memberships as theirs',
+      'theirs.communityId',
+      'mine.communityId',
+    )
+    .select('mine.communityId')
+    .where('mine.userId', '=', readerId)
+    .where('mine.status', '=', 'active')
+    .where('theirs.userId', '=', userId)
+    .limit(1)
+    .executeTakeFirst();
+  return shared !== undefined;
+}

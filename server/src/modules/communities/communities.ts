@@ -1,0 +1,103 @@
+import type {
+  Community,
+  CommunityInput,
+  Page,
+  Residence,
+} from '@doorstep/contract';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/database/database';
+import { newId } from '../../platform/ids';
+import { mapPage, type PageQuery, readPage } from '../../platform/paging';
+import type { CommunityRow } from './access';
+import { issueFounderCode } from './invites';
+import { lockCommunity } from './memberships';
+import { cityKey, neighbourhoodKey } from './places';
+import { announceChange } from './queries';
+import { toCommunity, toMembership } from './records';
+
+type Described = Omit<
+  CommunityRow,
+  'id' | 'memberCount' | 'referentCount' | 'createdAt'
+>;
+
+function columnsFor(input: CommunityInput): Described {
+  const { name, type, city, neighbourhood, country, timeZone } = input;
+  return {
+    name,
+    type,
+    city,
+    neighbourhood,
+    country: country.toUpperCase(),
+    cityKey: cityKey(country, city),
+    neighbourhoodKey: neighbourhoodKey(country, city, neighbourhood),
+    timeZone: new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions()
+      .timeZone,
+    emergencyNumber: input.emergencyNumber ?? '112',
+  };
+}
+
+export function createCommunity(
+  ctx: Context,
+  input: CommunityInput,
+): Promise<{ community: Community; founderCode: string }> {
+  return ctx.transaction(async tx => {
+    const row = {
+      id: newId(),
+      ...columnsFor(input),
+      memberCount: 0,
+      referentCount: 0,
+      createdAt: ctx.clock.now(),
+    };
+    await tx.insertInto('communities').values(row).execute();
+    const founderCode = await issueFounderCode(ctx, tx, row.id);
+    return { community: toCommunity(row), founderCode };
+  });
+}
+
+export function updateCommunity(
+  ctx: Context,
+  communityId: string,
+  changes: Partial<CommunityInput>,
+): Promise<Community> {
+  return ctx.transaction(async tx => {
+    const before = await lockCommunity(tx, communityId);
+    const columns = columnsFor({ ...before, ...changes });
+    await tx
+      .updateTable('communities')
+      .set(columns)
+      .where('id', '=', communityId)
+      .execute();
+    announceChange(ctx, tx, communityId, 'communities');
+    announceChange(ctx, tx, communityId, 'feed');
+    return toCommunity({ ...before, ...columns });
+  });
+}
+
+/** Every community on the server, oldest first: for the host and the editor. */
+export async function listAllCommunities(
+  db: Db,
+  paging: PageQuery,
+): Promise<Page<Community>> {
+  const query = db.selectFrom('communities').selectAll();
+  const page = await readPage(query, paging, 'asc', { id: 'string' });
+  return mapPage(page, toCommunity);
+}
+
+export async function listResidences(
+  db: Db,
+  userId: string,
+): Promise<Residence[]> {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('communities', 'communities.id', 'memberships.communityId')
+    .selectAll(['memberships', 'communities'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'active')
+    .orderBy('joinedAt')
+    .orderBy('communityId')
+    .execute();
+  return rows.map(row => ({
+    community: toCommunity(row),
+    membership: toMembership(row),
+  }));
+}

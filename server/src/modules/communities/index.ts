@@ -1,0 +1,34 @@
+import type { Module } from '../../platform/module';
+
+export {
+  type Access,
+  accessAsReferent,
+  accessCommunity,
+  type CommunityRow,
+  findAccess,
+} from './access';
+export {
+  createCommunity,
+  listAllCommunities,
+  updateCommunity,
+} from './communities';
+export { issueFounderCode, issueInvite } from './invites';
+export {
+  addMember,
+  changeRole,
+  type MemberDetails,
+  updateMemberDetails,
+} from './memberships';
+export { cityKey, neighbourhoodKey } from './places';
+export {
+  activeCommunityIds,
+  activeMemberIds,
+  announceChange,
+  findCommunity,
+  findMembership,
+  referentIds,
+} from './queries';
+export { toCommunity } from './records';
+export { matchesMemberSearch } from './search';
+
+export const communitiesModule: Module = {};

@@ -1,0 +1,74 @@
+import {
+  type Dialect,
+  PostgresAdapter,
+  PostgresDriver,
+  PostgresIntrospector,
+  type PostgresPoolClient,
+} from 'kysely';
+import pg from 'pg';
+import { PostgresCompiler } from './compilers';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+const MOST_PREPARED_STATEMENTS = 600;
+
+const numericTypes = new pg.TypeOverrides();
+numericTypes.setTypeParser(pg.types.builtins.INT8, Number);
+numericTypes.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function connectionOptions(url: string): pg.ClientConfig {
+  return {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    types: numericTypes,
+    application_name: 'doorstep',
+  };
+}
+
+/** Names each statement, so that the connection parses and plans it once. */
+function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
+  const names = new Map<string, string>();
+  // The query in flight is told of a lost connection. Unheard, it would crash.
+  client.on('error', () => {});
+
+  function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    if (values.length === 0) return client.query(text);
+    let name = names.get(text);
+    if (!name) names.set(text, (name = `s${names.size}`));
+    return client.query({ name, text, values });
+  }
+
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    // Closing a connection is what frees its statements.
+    release: () => client.release(names.size > MOST_PREPARED_STATEMENTS),
+  };
+}
+
+export function postgresDialect(url: string, connections: number): Dialect {
+  const pool = new pg.Pool({
+    ...connectionOptions(url),
+    max: connections,
+    idleTimeoutMillis: 300_000,
+  });
+  // The pool drops an idle connection that fails, and opens another on demand.
+  pool.on('error', () => {});
+  const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    let wrapper = wrappers.get(client);
+    if (!wrapper) {
+      wrappers.set(client, (wrapper = withPreparedStatements(client)));
+    }
+    return wrapper;
+  }
+
+  return {
+    createDriver: () =>
+      new PostgresDriver({ pool: { connect, end: () => pool.end() } }),
+    createQueryCompiler: () => new PostgresCompiler(),
+    createAdapter: () => new PostgresAdapter(),
+    createIntrospector: db => new PostgresIntrospector(db),
+  };
+}

@@ -1,0 +1,168 @@
+import Sqlite from 'better-sqlite3';
+import {
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+  type QueryResult,
+  SqliteAdapter,
+  SqliteIntrospector,
+  type TransactionSettings,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { SqliteCompiler } from './compilers';
+
+const BUSY_TIMEOUT_MS = 10_000;
+
+/** One open handle on the file, which prepares each statement once. */
+class Handle {
+  readonly native: Sqlite.Database;
+  readonly #statements = new LRUCache<string, Sqlite.Statement>({ max: 1000 });
+
+  constructor(file: string) {
+    this.native = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+    this.native.pragma('journal_mode = WAL');
+    this.native.pragma('synchronous = FULL');
+    this.native.pragma('foreign_keys = ON');
+    // What is erased is overwritten, wherever that costs no further write.
+    this.native.pragma('secure_delete = FAST');
+    this.native.pragma('journal_size_limit = 67108864');
+  }
+
+  prepare(sql: string): Sqlite.Statement {
+    let statement = this.#statements.get(sql);
+    if (!statement) {
+      statement = this.native.prepare(sql);
+      this.#statements.set(sql, statement);
+    }
+    return statement;
+  }
+
+  run<Row>(sql: string, parameters: readonly unknown[] = []): QueryResult<Row> {
+    const statement = this.prepare(sql);
+    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+    const { changes } = statement.run(parameters);
+    return { rows: [], numAffectedRows: BigInt(changes) };
+  }
+}
+
+/** First come, first served. Kysely's own mutex wakes every waiter each time. */
+class WriteLock {
+  held = false;
+  readonly #waiting: (() => void)[] = [];
+
+  async acquire(): Promise<void> {
+    if (this.held) await new Promise<void>(wake => this.#waiting.push(wake));
+    this.held = true;
+  }
+
+  release(): void {
+    const next = this.#waiting.shift();
+    if (next) next();
+    else this.held = false;
+  }
+}
+
+/** What Kysely holds for one statement or one transaction. */
+class Lease implements DatabaseConnection {
+  #transaction: Handle | null = null;
+
+  constructor(private readonly driver: SqliteDriver) {}
+
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    const { sql, parameters } = query;
+    const { writer, reader, lock } = this.driver;
+    if (this.#transaction) return this.#transaction.run(sql, parameters);
+    if (!lock.held) return writer.run(sql, parameters);
+    // Reads neither wait for an open transaction nor see its writes.
+    if (reader.prepare(sql).readonly) return reader.run(sql, parameters);
+    await lock.acquire();
+    try {
+      return writer.run(sql, parameters);
+    } finally {
+      lock.release();
+    }
+  }
+
+  streamQuery(): never {
+    throw new Error('Read large tables in pages.');
+  }
+
+  async begin({ accessMode }: TransactionSettings): Promise<void> {
+    if (accessMode === 'read only') {
+      this.#transaction = new Handle(this.driver.file);
+      this.#transaction.run('begin');
+      return;
+    }
+    await this.driver.lock.acquire();
+    this.#transaction = this.driver.writer;
+    // A plain `begin` fails at its first write if another process wrote since.
+    this.#transaction.run('begin immediate');
+  }
+
+  commit(): void {
+    this.#transaction?.run('commit');
+  }
+
+  rollback(): void {
+    // A full disk has already rolled back by itself.
+    if (this.#transaction?.native.inTransaction) {
+      this.#transaction.run('rollback');
+    }
+  }
+
+  release(): void {
+    if (this.#transaction === this.driver.writer) this.driver.lock.release();
+    else this.#transaction?.native.close();
+    this.#transaction = null;
+  }
+}
+
+class SqliteDriver implements Driver {
+  readonly writer: Handle;
+  readonly reader: Handle;
+  readonly lock = new WriteLock();
+
+  constructor(readonly file: string) {
+    this.writer = new Handle(file);
+    this.reader = new Handle(file);
+  }
+
+  async init(): Promise<void> {}
+
+  async acquireConnection(): Promise<Lease> {
+    return new Lease(this);
+  }
+
+  beginTransaction(lease: Lease, settings: TransactionSettings): Promise<void> {
+    return lease.begin(settings);
+  }
+
+  async commitTransaction(lease: Lease): Promise<void> {
+    lease.commit();
+  }
+
+  async rollbackTransaction(lease: Lease): Promise<void> {
+    lease.rollback();
+  }
+
+  async releaseConnection(lease: Lease): Promise<void> {
+    lease.release();
+  }
+
+  async destroy(): Promise<void> {
+    await this.lock.acquire();
+    this.reader.native.close();
+    this.writer.native.close();
+    this.lock.release();
+  }
+}
+
+export function sqliteDialect(file: string): Dialect {
+  return {
+    createDriver: () => new SqliteDriver(file),
+    createQueryCompiler: () => new SqliteCompiler(),
+    createAdapter: () => new SqliteAdapter(),
+    createIntrospector: db => new SqliteIntrospector(db),
+  };
+}

@@ -1,0 +1,17 @@
+import type { Flag } from '../columns';
+
+export interface PlatformTables {
+  migrations: { name: string };
+  jobs: { name: string; dueAt: number };
+  mailQueue: {
+    id: string;
+    recipient: string;
+    /** The rest of the mail, as JSON. */
+    content: string;
+    urgent: Flag;
+    attempts: number;
+    dueAt: number;
+    expiresAt: number;
+  };
+  relayedEvents: { id: string; event: string };
+}

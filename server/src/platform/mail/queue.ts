@@ -1,0 +1,141 @@
+import type { Selectable } from 'kysely';
+import { type Clock, DAY, MINUTE, SECOND } from '../clock';
+import { inChunks } from '../database/chunks';
+import { type Flag, flag } from '../database/columns';
+import type { Db, Tx } from '../database/database';
+import type { Tables } from '../database/tables';
+import { newId } from '../ids';
+import type { Log } from '../log';
+import {
+  isRejectedRecipient,
+  type Mail,
+  type MailTransport,
+  SMTP_CONNECTIONS,
+} from './transport';
+
+export interface QueuedMail extends Mail {
+  /** Goes before all that is not: alerts and sign-in links. */
+  urgent?: boolean;
+  /** Dropped if still unsent by then. Three days by default. */
+  expiresAt?: number;
+}
+
+type Row = Selectable<Tables['mailQueue']>;
+
+/** How long a mail stays with a server that may have died sending it. */
+const LEASE_MS = 2 * MINUTE;
+const FIRST_RETRY_MS = 10 * SECOND;
+const LONGEST_RETRY_MS = 10 * MINUTE;
+
+export class MailQueue {
+  #sending: Promise<void> | null = null;
+  #wokenAgain = false;
+  #stopped = false;
+
+  constructor(
+    private readonly db: Db,
+    private readonly clock: Clock,
+    private readonly log: Log,
+    private readonly transport: MailTransport | null,
+  ) {}
+
+  /** False where the host has set no mail server. */
+  get enabled(): boolean {
+    return this.transport !== null;
+  }
+
+  /** Stored with the caller's transaction, and sent once that commits. */
+  async enqueue(tx: Tx, mails: QueuedMail[]): Promise<void> {
+    if (!this.enabled || mails.length === 0) return;
+    const now = this.clock.now();
+    const rows = mails.map(({ to, urgent, expiresAt, ...content }) => ({
+      id: newId(),
+      recipient: to,
+      content: JSON.stringify(content),
+      urgent: flag(urgent ?? false),
+      attempts: 0,
+      dueAt: now,
+      expiresAt: expiresAt ?? now + 3 * DAY,
+    }));
+    for (const chunk of inChunks(rows)) {
+      await tx.insertInto('mailQueue').values(chunk).execute();
+    }
+    tx.afterCommit(() => this.wake());
+  }
+
+  async discardFor(tx: Tx, address: string): Promise<void> {
+    await tx.deleteFrom('mailQueue').where('recipient', '=', address).execute();
+  }
+
+  /** Starts sending what is due, without waiting for it. */
+  wake(): void {
+    void this.flush();
+  }
+
+  /** Resolves once all that is due has been tried. */
+  flush(): Promise<void> {
+    this.#wokenAgain = true;
+    this.#sending ??= this.#sendAllDue()
+      .catch(err => this.log.warn({ err }, 'The mail queue cannot be read'))
+      .finally(() => (this.#sending = null));
+    return this.#sending;
+  }
+
+  async stop(): Promise<void> {
+    this.#stopped = true;
+    await this.#sending;
+    this.transport?.close();
+  }
+
+  async #sendAllDue(): Promise<void> {
+    const { transport } = this;
+    while (transport && this.#wokenAgain && !this.#stopped) {
+      this.#wokenAgain = false;
+      let rows = await this.#claim(1);
+      if (rows.length === 0) rows = await this.#claim(0);
+      if (rows.length > 0) this.#wokenAgain = true;
+      await Promise.all(rows.map(row => this.#send(transport, row)));
+    }
+  }
+
+  async #claim(urgent: Flag): Promise<Row[]> {
+    const now = this.clock.now();
+    const due = this.db
+      .selectFrom('mailQueue')
+      .select('id')
+      .where('urgent', '=', urgent)
+      .where('dueAt', '<=', now)
+      .orderBy('dueAt')
+      .limit(SMTP_CONNECTIONS)
+      .forUpdate()
+      .skipLocked();
+    return this.db
+      .updateTable('mailQueue')
+      .set({ dueAt: now + LEASE_MS })
+      .where('id', 'in', due)
+      .returningAll()
+      .execute();
+  }
+
+  async #send(transport: MailTransport, row: Row): Promise<void> {
+    try {
+      if (row.expiresAt > this.clock.now()) {
+        const content = JSON.parse(row.content) as Omit<Mail, 'to'>;
+        await transport.send({ ...content, to: row.recipient }, row.id);
+      }
+    } catch (err) {
+      this.log.warn({ err }, 'A mail was not sent: try "doorstep test-mail"');
+      if (!isRejectedRecipient(err)) return this.#postpone(row);
+    }
+    await this.db.deleteFrom('mailQueue').where('id', '=', row.id).execute();
+  }
+
+  async #postpone({ id, attempts }: Row): Promise<void> {
+    const wait = Math.min(FIRST_RETRY_MS * 2 ** attempts, LONGEST_RETRY_MS);
+    await this.db
+      .updateTable('mailQueue')
+      .set({ attempts: attempts + 1, dueAt: this.clock.now() + wait })
+      .where('id', '=', id)
+      .execute();
+  }
+}

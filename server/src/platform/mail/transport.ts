@@ -1,0 +1,50 @@
+import { createTransport } from 'nodemailer';
+import { SECOND } from '../clock';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  /** Plain text, so that nothing a user typed can act as markup. */
+  text: string;
+  headers?: Record<string, string>;
+}
+
+export interface MailTransport {
+  /** `id` is the same at every attempt. */
+  send(mail: Mail, id: string): Promise<void>;
+  close(): void;
+}
+
+export const SMTP_CONNECTIONS = 5;
+
+export function smtpTransport(url: string, from: string): MailTransport {
+  const transporter = createTransport({
+    url,
+    pool: true,
+    maxConnections: SMTP_CONNECTIONS,
+    maxRequeues: 0,
+    connectionTimeout: 10 * SECOND,
+    greetingTimeout: 10 * SECOND,
+    socketTimeout: 20 * SECOND,
+  });
+  const domain = /@([^>\s]+)/.exec(from)?.[1];
+  return {
+    async send({ to, subject, text, headers }, id) {
+      await transporter.sendMail({
+        from,
+        to: { name: '', address: to },
+        subject,
+        text,
+        messageId: `<${id}@${domain}>`,
+        headers: { 'Auto-Submitted': 'auto-generated', ...headers },
+      });
+    },
+    close: () => transporter.close(),
+  };
+}
+
+/** The mail server says that this recipient will never be accepted. */
+export function isRejectedRecipient(error: unknown): boolean {
+  const { command, responseCode } = error as Record<string, unknown>;
+  return command === 'RCPT TO' && Number(responseCode) >= 550;
+}

@@ -1,0 +1,100 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import { Bus } from './bus/bus';
+import { type Clock, systemClock } from './clock';
+import type { Context } from './context';
+import { createTransact, type Db, openDatabase } from './database/database';
+import { migrate } from './database/migrate';
+import { codeOf, HostError, reasonOf } from './host-error';
+import { createLog, type Log } from './log';
+import { MailQueue } from './mail/queue';
+import { type MailTransport, smtpTransport } from './mail/transport';
+import type { Module } from './module';
+import type { Settings } from './settings';
+import { folderStore } from './store/folder';
+import { s3Store } from './store/s3';
+import type { FileStore } from './store/store';
+
+export interface ContextOptions {
+  settings: Settings;
+  isDemo?: boolean;
+  clock?: Clock;
+  log?: Log;
+  /** Used where the settings name no mail server. */
+  mailTransport?: MailTransport;
+  onQuery?: (sql: string) => void;
+}
+
+export async function prepareFolder(path: string): Promise<void> {
+  try {
+    await mkdir(path, { recursive: true, mode: 0o700 });
+    await access(path, constants.W_OK);
+  } catch (error) {
+    const reasons: Record<string, string> = {
+      EEXIST: 'it is a file',
+      ENOTDIR: 'part of its path is a file',
+      EACCES: 'permission denied',
+      EROFS: 'the disk is read-only',
+    };
+    const reason = reasons[codeOf(error)] ?? reasonOf(error);
+    throw new HostError(`Cannot write to the folder ${path}: ${reason}.`);
+  }
+}
+
+export async function openStore(settings: Settings): Promise<FileStore> {
+  if (settings.s3) return s3Store(settings.s3);
+  await prepareFolder(settings.filesDir);
+  return folderStore(settings.filesDir);
+}
+
+async function openMigrated({
+  settings,
+  onQuery,
+}: ContextOptions): Promise<Db> {
+  let db: Db | undefined;
+  try {
+    db = openDatabase(settings, onQuery);
+    await migrate(db, settings.databaseUrl !== null);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    if (error instanceof HostError) throw error;
+    const place = settings.databaseUrl ? 'DATABASE_URL' : settings.dataDir;
+    throw new HostError(
+      `Cannot open the database at ${place}: ${reasonOf(error)}.`,
+    );
+  }
+}
+
+/** Opens the data, migrating it first. */
+export async function openContext(
+  modules: readonly Module[],
+  options: ContextOptions,
+): Promise<Context> {
+  const { settings, clock = systemClock, isDemo = false } = options;
+  const log = options.log ?? createLog(settings.logLevel);
+  await prepareFolder(settings.dataDir);
+  const store = await openStore(settings);
+  const db = await openMigrated(options);
+  const transport = settings.smtpUrl
+    ? smtpTransport(settings.smtpUrl, settings.mailFrom)
+    : options.mailTransport;
+  return {
+    settings,
+    isDemo,
+    clock,
+    log,
+    db,
+    transaction: createTransact(db, log),
+    bus: new Bus(log),
+    mail: new MailQueue(db, clock, log, transport ?? null),
+    store,
+    publicUrl: settings.publicUrl ?? '',
+    modules,
+  };
+}
+
+export async function closeContext(ctx: Context): Promise<void> {
+  await ctx.mail.stop();
+  await ctx.bus.relay?.close();
+  await ctx.db.destroy();
+}

@@ -1,0 +1,7 @@
+export { DAY, HOUR, MINUTE, SECOND } from '../platform/clock';
+export { CallFailure, type Refused, TestClient, uploadForm } from './client';
+export { createTestDatabase, postgresUrl } from './database';
+export { type CaughtMail, Mailbox } from './mailbox';
+export { makePdf, makePhoto, type TestCommunity, TestPerson } from './makers';
+export { startTestServer, TestServer, type TestServerOptions } from './server';
+export { TestSocket } from './socket';
