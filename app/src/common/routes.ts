@@ -12,7 +12,8 @@ export type TabParams = {
 export type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  Welcome: undefined;
+  /** `next` is the link that was opened while signed out. */
+  Welcome: { next?: string } | undefined;
   SignIn: undefined;
   SignUp: undefined;
   RequestLink: { purpose?: 'password' } | undefined;
@@ -25,6 +26,7 @@ export type ScreenParams = {
 
   Join: { code?: string } | undefined;
   Profile: undefined;
+  Handover: { communityId: string };
 
   FeedItem: { itemId: string };
   NewsForm: { itemId?: string } | undefined;

@@ -1,2 +1,8 @@
 export { useDates, type DateFormats } from './dates';
-export { deviceLanguage, i18n, type AppLanguage } from './setup';
+export {
+  applyLanguage,
+  chooseLanguage,
+  readLanguageChoice,
+  type LanguageChoice,
+} from './language';
+export { i18n } from './setup';

@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import './pluralRules';
+import type { Language } from '@doorstep/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -15,13 +16,11 @@ declare module 'i18next' {
 
 const resources = { en, fr };
 
-export type AppLanguage = keyof typeof resources;
-
 /** The first of the device's languages that Doorstep speaks. */
-export function deviceLanguage(): AppLanguage {
+export function deviceLanguage(): Language {
   const spoken = getLocales()
     .map(locale => locale.languageCode)
-    .find((code): code is AppLanguage => code !== null && code in resources);
+    .find((code): code is Language => code !== null && code in resources);
   return spoken ?? 'en';
 }
 

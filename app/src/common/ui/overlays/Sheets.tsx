@@ -29,6 +29,7 @@ interface Sheets {
     label: string,
     render: (close: (result: Result | null) => void) => ReactNode,
   ): Promise<Result | null>;
+  dismiss(): void;
 }
 
 interface OpenSheet {
@@ -70,6 +71,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       });
     return {
       present,
+      dismiss: () => latest.current?.dismiss(),
       confirm: async question =>
         (await present<boolean>(question.title, close => (
           <QuestionContent question={question} onAnswer={close} />

@@ -1,0 +1,39 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { applyLanguage, i18n } from '~/i18n';
+import {
+  createDevice,
+  createServices,
+  ServicesProvider,
+  startCrashReports,
+} from '~/services';
+import { Shell } from './Shell';
+import { syncModules } from './syncModules';
+
+startCrashReports();
+void preventAutoHideAsync();
+
+const device = createDevice();
+applyLanguage(device.preferences);
+const services = createServices({
+  device,
+  modules: syncModules,
+  language: () => i18n.language,
+});
+
+export function App(): ReactElement {
+  return (
+    <ServicesProvider services={services}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <Shell />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </ServicesProvider>
+  );
+}

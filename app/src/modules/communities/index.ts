@@ -1,0 +1,1 @@
+export { useCommunityPicker } from './hooks/useCommunityPicker';

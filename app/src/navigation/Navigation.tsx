@@ -1,0 +1,17 @@
+import { useState, type ReactElement } from 'react';
+import { useSession } from '~/services';
+import type { Stage } from './places';
+import { StageNavigator } from './StageNavigator';
+
+/** Starts a new history whenever the person or their stage changes, so no screen outlives its session. */
+export function Navigation(): ReactElement {
+  const { status, user, active } = useSession();
+  const stage: Stage =
+    status !== 'signedIn' ? 'signedOut' : active ? 'member' : 'newcomer';
+  const key = `${stage} ${user?.id}`;
+  const [launchKey, setLaunchKey] = useState<string | null>(key);
+  if (launchKey !== null && launchKey !== key) setLaunchKey(null);
+  return (
+    <StageNavigator key={key} stage={stage} atLaunch={key === launchKey} />
+  );
+}

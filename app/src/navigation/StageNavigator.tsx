@@ -1,0 +1,93 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { ScreenName, ScreenParams } from '~/common/routes';
+import { useSheets } from '~/common/ui';
+import { useServices, useSession } from '~/services';
+import { linkingFor, routeForPath, stateForPath } from './links';
+import { openPath } from './openPath';
+import { homes, isOpenTo, type Stage } from './places';
+import { ScreenFrame } from './ScreenFrame';
+import { screens } from './screens';
+import { useNavigationTheme } from './useNavigationTheme';
+import { forgetWaitingLink, readWaitingLink } from './waitingLink';
+
+const Stack = createNativeStackNavigator<ScreenParams>();
+const names = Object.keys(screens) as ScreenName[];
+
+interface Props {
+  stage: Stage;
+  /** True as the app starts, when the URL that launched it decides the first screen. */
+  atLaunch: boolean;
+}
+
+/** The screens that one stage may open. */
+export function StageNavigator({ stage, atLaunch }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const { active } = useSession();
+  const { dismiss } = useSheets();
+  const navigation = useNavigationContainerRef<ScreenParams>();
+  const reducedMotion = useReducedMotion();
+  const linking = useMemo(
+    () => linkingFor(stage, device.serverUrl),
+    [stage, device],
+  );
+  const [firstPath] = useState(() => {
+    if (atLaunch) return null;
+    const waiting = readWaitingLink(device.preferences);
+    return waiting && routeForPath(waiting, stage) ? waiting : '/';
+  });
+
+  useEffect(() => {
+    if (firstPath && firstPath !== '/') forgetWaitingLink(device.preferences);
+    return dismiss;
+  }, [firstPath, device, dismiss]);
+
+  const open = (path: string): void =>
+    openPath(path, { navigation, stage, communityId: active?.community.id });
+  void open;
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={useNavigationTheme()}
+      linking={linking}
+      initialState={firstPath ? stateForPath(firstPath, stage) : undefined}
+      documentTitle={{
+        formatter: options =>
+          [...new Set([options?.title, t('appName')])]
+            .filter(Boolean)
+            .join(' · '),
+      }}>
+      <Stack.Navigator
+        initialRouteName={homes[stage]}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        screenOptions={{
+          headerShown: false,
+          animation: reducedMotion ? 'none' : 'default',
+        }}>
+        {names
+          .filter(name => isOpenTo(name, stage))
+          .map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={screens[name] as ComponentType}
+            />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
