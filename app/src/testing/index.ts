@@ -1,0 +1,3 @@
+export { FAKE_TOKEN, Refusal, type FakeRoutes } from './FakeApi';
+export * from './records';
+export { renderWithServices } from './renderWithServices';
