@@ -5,8 +5,8 @@ import {
   type Parsed,
   type Problem,
 } from '@doorstep/contract';
-import en from '@doorstep/contract/locales/en.json';
-import fr from '@doorstep/contract/locales/fr.json';
+import en from '@doorstep/contract/locales/en.json' with { type: 'json' };
+import fr from '@doorstep/contract/locales/fr.json' with { type: 'json' };
 import { isDiskFull, isOutage } from './database/outage';
 import type { Log } from './log';
 import { defineTexts, type TextValues } from './texts';

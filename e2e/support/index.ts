@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+
+export * from '../../server/src/testing';
+export { test } from './fixtures';
+export { networkOf } from './network';
