@@ -6,7 +6,7 @@ import { problem } from '../schema/problems';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
 import { personRecord } from './accounts';
-import { helpRequestRecord } from './help';
+import { helpRequestRecord, type HelpRequest } from './help';
 
 export const feedScopes = ['city', 'neighbourhood', 'community'] as const;
 export const feedKinds = ['news', 'event', 'association', 'shop'] as const;
@@ -24,6 +24,7 @@ export type FeedFilter = (typeof feedFilters)[number];
 
 export const feedItemRecord = out.record({
   id: out.string,
+  clientId: out.stringOrNull,
   scope: out.oneOf(feedScopes),
   scopeKey: out.string,
   /** An open help request is listed as `help`, under the request's id. */
@@ -45,10 +46,34 @@ export const feedItemRecord = out.record({
 });
 export type FeedItem = InferType<typeof feedItemRecord>;
 
+export function requestAsFeedItem(request: HelpRequest): FeedItem {
+  return {
+    id: request.id,
+    clientId: request.clientId,
+    scope: 'community',
+    scopeKey: request.communityId,
+    kind: 'help',
+    title: request.title,
+    body: request.body ?? '',
+    imageUrl: request.photoUrl,
+    category: null,
+    eventStart: null,
+    place: null,
+    authorId: request.authorId,
+    author: request.author,
+    createdAt: request.createdAt,
+    hidden: false,
+    request,
+  };
+}
+
+/** The feed's order. ISO times in UTC sort as text. */
+export function newestFirst(a: FeedItem, b: FeedItem): number {
+  return `${a.createdAt}${a.id}` < `${b.createdAt}${b.id}` ? 1 : -1;
+}
+
 const feedDetailRecord = feedItemRecord.shape({
-  /** The zone in which to show `eventStart`. */
-  timeZone: out.string,
-  /** `eventStart` on the clocks of that zone, such as 2027-03-28T18:00. */
+  /** For community news: `eventStart` on its clocks, such as 2027-03-28T18:00. */
   eventLocalStart: out.stringOrNull,
   /** Null for the editor's items. */
   communityId: out.stringOrNull,

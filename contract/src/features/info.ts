@@ -20,6 +20,7 @@ export type InfoSection = (typeof infoSections)[number];
 
 const infoEntryRecord = out.record({
   id: out.string,
+  clientId: out.string,
   communityId: out.string,
   section: out.oneOf(infoSections),
   title: out.string,
@@ -47,13 +48,11 @@ export const infoEntryInput = field.input({
 });
 export type InfoEntryInput = InferType<typeof infoEntryInput>;
 
-/** By section, then bin days by weekday, then oldest first: ids grow with time. */
-export function compareInfoEntries(a: InfoEntry, b: InfoEntry): number {
-  return (
-    infoSections.indexOf(a.section) - infoSections.indexOf(b.section) ||
-    (a.weekday ?? 8) - (b.weekday ?? 8) ||
-    (a.id < b.id ? -1 : 1)
-  );
+/** Sorts by section, then by weekday, then oldest first: ids grow with time. */
+export function infoSortKey(
+  entry: Pick<InfoEntry, 'id' | 'section' | 'weekday'>,
+): string {
+  return `${infoSections.indexOf(entry.section)}${entry.weekday ?? 8}${entry.id}`;
 }
 
 export const infoRoutes = defineRoutes({
