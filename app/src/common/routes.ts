@@ -31,10 +31,11 @@ export type ScreenParams = {
   FeedItem: { itemId: string };
   NewsForm: { itemId?: string } | undefined;
 
-  HelpNew: undefined;
+  /** With a clientId, it edits a request that is still in the outbox. */
+  HelpNew: { clientId?: string } | undefined;
   HelpRequest: { requestId: string };
   HelpEdit: { requestId: string };
-  Services: { words?: string } | undefined;
+  Services: { communityId?: string; words?: string } | undefined;
 
   InfoForm: { entryId?: string; section?: string } | undefined;
   Document: { entryId: string };

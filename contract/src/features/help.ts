@@ -31,7 +31,7 @@ const requestFields = {
   changedAt: out.time,
 };
 
-/** In lists and frames, the title and body have access codes masked, and the body is an excerpt. */
+/** In lists and frames, the title and body have access codes masked. */
 export const helpRequestRecord = out.record(requestFields);
 export type HelpRequest = InferType<typeof helpRequestRecord>;
 
