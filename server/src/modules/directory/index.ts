@@ -1,0 +1,13 @@
+import type { Module } from '../../platform/module';
+import { eraseBlocks, listBlocked } from './blocks';
+import { directoryRoutes } from './routes';
+
+export { blockedWith, refuseIfBlocked } from './blocks';
+
+export const directoryModule: Module = {
+  routes: directoryRoutes,
+  async exportUser(ctx, userId) {
+    return { blocks: await listBlocked(ctx.db, userId) };
+  },
+  eraseUser: (_ctx, tx, userId) => eraseBlocks(tx, userId),
+};

@@ -1,0 +1,4 @@
+export interface DirectoryTables {
+  /** `userId` blocked `blockedId`, in every community. */
+  blocks: { userId: string; blockedId: string; createdAt: number };
+}
