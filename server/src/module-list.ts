@@ -1,6 +1,9 @@
 import { accountsModule } from './modules/accounts';
 import { communitiesModule } from './modules/communities';
+import { directoryModule } from './modules/directory';
 import { filesModule } from './modules/files';
+import { notificationsModule } from './modules/notifications';
+import { socketModule } from './modules/socket';
 import type { Module } from './platform/module';
 import { statusModule } from './platform/status';
 
@@ -10,4 +13,7 @@ export const modules: readonly Module[] = [
   filesModule,
   accountsModule,
   communitiesModule,
+  notificationsModule,
+  directoryModule,
+  socketModule,
 ];

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
-import type { Tx } from './database/database';
+import type { Db, Tx } from './database/database';
 import type { RouteHandlers, Session } from './http/handlers';
 import type { Job } from './jobs';
 import type { RecordHandlers, RecordKind } from './records';
@@ -50,6 +50,14 @@ export interface Module {
     tx: Tx,
     change: MembershipChange,
   ): Promise<void>;
+  blockChanged?(
+    ctx: Context,
+    tx: Tx,
+    userId: string,
+    otherId: string,
+  ): Promise<void>;
+  /** The texts of a community's Access codes section, which previews mask. */
+  accessCodes?(db: Db, communityId: string): Promise<string[]>;
 
   /** Fills the demo once, in module order. It sends no mail. */
   addSamples?(ctx: Context, sample: Sample): Promise<void>;

@@ -55,7 +55,11 @@ async function haveSharedCommunity(
 ): Promise<boolean> {
   const shared = await db
     .selectFrom('memberships as mine')
-    .innerJoin('memberships as theirs', 'theirs.communityId', 'mine.communityId')
+    .innerJoin(
+      'memberships as theirs',
+      'theirs.communityId',
+      'mine.communityId',
+    )
     .select('mine.communityId')
     .where('mine.userId', '=', userId)
     .where('theirs.userId', '=', otherId)

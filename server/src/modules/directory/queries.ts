@@ -25,7 +25,14 @@ export async function readEntries(
   userIds: string[],
 ): Promise<DirectoryEntry[]> {
   const rows = await visibleMembers(db, communityId, userIds)
-    .select(['userId', 'displayName', 'photoUrl', 'unitLabel', 'role', 'skills'])
+    .select([
+      'userId',
+      'displayName',
+      'photoUrl',
+      'unitLabel',
+      'role',
+      'skills',
+    ])
     .execute();
   const byId = new Map(rows.map(row => [row.userId, row]));
   return userIds.flatMap(userId => {

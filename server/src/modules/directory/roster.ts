@@ -89,7 +89,11 @@ class Roster {
   async #mend(known: Listing[], userIds: string[]): Promise<Listing[]> {
     const stale = new Set(userIds);
     const listings = known.filter(listing => !stale.has(listing.userId));
-    for (const fresh of await readListings(this.db, this.communityId, userIds)) {
+    for (const fresh of await readListings(
+      this.db,
+      this.communityId,
+      userIds,
+    )) {
       listings.splice(indexAfter(listings, fresh, this.language), 0, fresh);
     }
     return listings;

@@ -24,7 +24,8 @@ function resumeAt(
   const last =
     displayName.length === CURSOR_NAME_LENGTH &&
     listings.find(
-      each => each.userId === userId && each.displayName.startsWith(displayName),
+      each =>
+        each.userId === userId && each.displayName.startsWith(displayName),
     );
   return indexAfter(listings, last || { displayName, userId }, language);
 }
@@ -51,7 +52,10 @@ export async function searchDirectory(
     // Read afresh: who is hidden never depends on an event having arrived.
     items: await readEntries(ctx.db, community.id, userIds),
     nextCursor: last
-      ? encodeCursor([last.displayName.slice(0, CURSOR_NAME_LENGTH), last.userId])
+      ? encodeCursor([
+          last.displayName.slice(0, CURSOR_NAME_LENGTH),
+          last.userId,
+        ])
       : null,
   };
 }

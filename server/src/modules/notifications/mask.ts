@@ -50,6 +50,11 @@ export function createMask(bodies: string[]): CodeMask {
   return {
     hide,
     preview: (text, max = limits.preview) =>
-      shorten(hide(text).replace(/\s{2,}|[^\S ]/g, ' ').trim(), max),
+      shorten(
+        hide(text)
+          .replace(/\s{2,}|[^\S ]/g, ' ')
+          .trim(),
+        max,
+      ),
   };
 }

@@ -56,5 +56,8 @@ export async function eraseUnsubscribeLinks(
   tx: Tx,
   userId: string,
 ): Promise<void> {
-  await tx.deleteFrom('unsubscribeLinks').where('userId', '=', userId).execute();
+  await tx
+    .deleteFrom('unsubscribeLinks')
+    .where('userId', '=', userId)
+    .execute();
 }

@@ -1,5 +1,9 @@
 import type { Duplex } from 'node:stream';
-import { closeCodes, type Language, type ServerFrame } from '@doorstep/contract';
+import {
+  closeCodes,
+  type Language,
+  type ServerFrame,
+} from '@doorstep/contract';
 import type { WebSocket } from 'ws';
 import type { Session } from '../../platform/http/handlers';
 

@@ -6,6 +6,7 @@ export interface Topics {
   frame: { userIds: string[]; frame: ServerFrame };
   sessionsEnded: { userId: string; sessionIds: string[] };
   membershipChanged: { communityId: string; userId: string };
+  accessCodesChanged: { communityId: string };
   /** Events may have been missed: forget everything, and make apps catch up. */
   gap: null;
 }

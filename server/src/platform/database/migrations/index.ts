@@ -1,7 +1,9 @@
 import type { Migration } from '../columns';
 import { createAccounts } from './accounts';
 import { createCommunities } from './communities';
+import { createDirectory } from './directory';
 import { createFiles } from './files';
+import { createNotifications } from './notifications';
 import { createPlatform } from './platform';
 
 /** Applied in this order. A released migration keeps its name and its effect. */
@@ -10,4 +12,6 @@ export const migrations: Record<string, Migration> = {
   accounts: createAccounts,
   communities: createCommunities,
   files: createFiles,
+  notifications: createNotifications,
+  directory: createDirectory,
 };
