@@ -6,6 +6,7 @@ export { pickDocument } from './files/pickDocument';
 export { pickPhoto, type Picked } from './files/pickPhoto';
 export { useFileSource } from './files/useFileSource';
 export { useDraft } from './hooks/useDraft';
+export { useIsInForeground } from './hooks/useIsInForeground';
 export { useIsOffline } from './hooks/useIsOffline';
 export { useOutboxItems, useUnsentCount } from './hooks/useOutbox';
 export { usePushPermission } from './hooks/usePushPermission';

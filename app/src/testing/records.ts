@@ -79,6 +79,7 @@ export const aConversation = (
   memberIds: ['me', overrides.other?.id ?? 'neighbour'],
   other: aPerson(),
   lastMessageAt: null,
+  changedAt: overrides.lastMessageAt ?? null,
   lastSenderId: null,
   lastKind: null,
   lastText: '',

@@ -54,6 +54,8 @@ export const conversationRecord = out.record({
   other: personRecord,
   /** Null until the first message. */
   lastMessageAt: out.timeOrNull,
+  /** The latest `changedAt` among its messages. */
+  changedAt: out.timeOrNull,
   lastSenderId: out.stringOrNull,
   lastKind: out.oneOf(['text', 'photo', 'removed']).nullable(),
   /** Shortened, with access codes masked. */
@@ -143,8 +145,12 @@ export const messageRoutes = defineRoutes({
     path: '/conversations/:conversationId/messages',
     auth: 'session',
     summary:
-      'With `since`, what changed after it, by `changedAt`. Without, the newest page, and `cursor` goes back. Each page is oldest first',
-    query: field.input({ ...field.paging, since: field.time() }),
+      'With `since`, what changed after it, by `changedAt`. Without, the newest page, and `cursor` or `before` (a `sentAt`) goes back. Each page is oldest first',
+    query: field.input({
+      ...field.paging,
+      since: field.time(),
+      before: field.time(),
+    }),
     response: out.record({
       items: out.list(messageRecord),
       nextCursor: out.stringOrNull,
