@@ -10,7 +10,7 @@ import { LiveSocket } from './socket/LiveSocket';
 import type { Services, SharedServices, SyncModule } from './types';
 import { ApiError } from './api/ApiError';
 import { Chore } from './util/Chore';
-import type { Cancel } from './util/Observable';
+import { whenTrue, type Cancel } from './util/Observable';
 
 type FrameHandler = (frame: ServerFrame, services: Services) => unknown;
 
@@ -22,7 +22,7 @@ export class Account {
   private readonly profileRefresh: Chore;
   /** Separate, so that one that keeps failing holds up no other. */
   private readonly catchUps: Chore[];
-  private stopWatching?: Cancel;
+  private stopWatching: Cancel[] = [];
 
   constructor(
     shared: SharedServices,
@@ -76,12 +76,17 @@ export class Account {
   start(): void {
     const { device, socket, outbox } = this.services;
     this.archive.start();
+    this.stopWatching = [
+      device.isInForeground.subscribe(() =>
+        device.isInForeground.get() ? this.resync() : this.flush(),
+      ),
+      // No `ready` is coming: HTTP may still work, and if not the screens learn why.
+      whenTrue(socket.isOffline, () =>
+        this.catchUps.forEach(chore => chore.request()),
+      ),
+    ];
     socket.start();
     outbox.start();
-    this.stopWatching = device.isInForeground.subscribe(() => {
-      if (device.isInForeground.get()) this.resync();
-      else this.archive.flush();
-    });
   }
 
   keepOnly(communityIds: string[]): void {
@@ -93,7 +98,7 @@ export class Account {
 
   stop(): void {
     const { device, socket, outbox, queryClient } = this.services;
-    this.stopWatching?.();
+    this.stopWatching.forEach(stop => stop());
     [this.profileRefresh, ...this.catchUps].forEach(chore => chore.stop());
     outbox.stop();
     socket.stop();
@@ -101,6 +106,11 @@ export class Account {
     this.archive.stop();
     queryClient.clear();
     device.notifications.dismissAll();
+  }
+
+  private flush(): void {
+    this.archive.flush();
+    this.modules.forEach(module => module.flush?.(this.services));
   }
 
   private resync(): void {

@@ -5,7 +5,7 @@ export { CacheWriter } from './cache/CacheWriter';
 export { refreshQueries } from './cache/queryClient';
 export { communityKey, unsaved } from './cache/queryKeys';
 export { createServices, type AppServices } from './createServices';
-export type { Device, LocalFile } from './device/types';
+export type { Device, LocalFile, Shelf } from './device/types';
 export {
   defineOutboxKind,
   type Delivery,
@@ -19,5 +19,5 @@ export type { SessionState } from './session/Session';
 export type { Services, SyncModule } from './types';
 export { Chore } from './util/Chore';
 export { Observable, type Cancel, type Watchable } from './util/Observable';
-export { sameOrNext, select } from './util/select';
+export { derive, sameOrNext } from './util/derive';
 export { Turns } from './util/Turns';

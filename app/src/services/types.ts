@@ -47,5 +47,7 @@ export interface SyncModule {
   resync?(services: Services): Promise<unknown>;
   /** Reads what the feature keeps on the device, before the first screen shows. */
   load?(services: Services): Promise<void>;
+  /** The app is leaving the screen, and may be killed: write what is unsaved. */
+  flush?(services: Services): void;
   stop?(services: Services): void;
 }

@@ -1,19 +1,14 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import type { OutboxItem, OutboxKind } from '../outbox/types';
 import { useServices } from '../ServicesProvider';
-import { select } from '../util/select';
 import { useWatched } from './useWatched';
 
 /** The unsent items of one kind, oldest first. */
-export function useOutboxItems<Payload>({
-  name,
-}: OutboxKind<Payload>): OutboxItem<Payload>[] {
+export function useOutboxItems<Payload>(
+  kind: OutboxKind<Payload>,
+): OutboxItem<Payload>[] {
   const { outbox } = useServices();
-  const items = useMemo(
-    () => select(outbox.items, item => item.kind === name),
-    [outbox, name],
-  );
-  return useWatched(items) as OutboxItem<Payload>[];
+  return useWatched(useMemo(() => outbox.itemsOf(kind), [outbox, kind]));
 }
 
 /** How many of the user's own writes a sign-out would lose. */

@@ -2,8 +2,13 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
 import type { AccountStorage, Device, LocalFile } from '../device/types';
 import type { Services } from '../types';
-import { Observable, whenTrue, type Cancel } from '../util/Observable';
-import { sameOrNext } from '../util/select';
+import {
+  Observable,
+  whenTrue,
+  type Cancel,
+  type Watchable,
+} from '../util/Observable';
+import { derive, sameOrNext } from '../util/derive';
 import { Turns } from '../util/Turns';
 import { Courier } from './Courier';
 import { Lanes } from './Lanes';
@@ -74,6 +79,17 @@ export class Outbox {
     this.stopWatching.forEach(stop => stop());
     this.lanes.stop();
     this.store.all().forEach(item => this.courier.abortUpload(item.clientId));
+  }
+
+  itemsOf<Payload>({
+    name,
+  }: OutboxKind<Payload>): Watchable<OutboxItem<Payload>[]> {
+    return derive<OutboxItem[]>([this.items], (previous = []) =>
+      sameOrNext(
+        previous,
+        this.items.get().filter(item => item.kind === name),
+      ),
+    ) as Watchable<OutboxItem<Payload>[]>;
   }
 
   /** Resolves with the item's `clientId` once the device has stored it. */
