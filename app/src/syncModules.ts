@@ -1,4 +1,6 @@
+import { accountsSync } from '~/modules/accounts';
+import { communitiesSync } from '~/modules/communities';
 import type { SyncModule } from '~/services';
 
 /** Each feature's outbox kinds, frame handlers and catch-up. */
-export const syncModules: SyncModule[] = [];
+export const syncModules: SyncModule[] = [accountsSync, communitiesSync];

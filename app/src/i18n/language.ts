@@ -17,17 +17,18 @@ export function readLanguageChoice(preferences: Preferences): LanguageChoice {
 }
 
 /** Follows the device until a language is chosen. */
-export function applyLanguage(preferences: Preferences): void {
+export function applyLanguage(preferences: Preferences): Language {
   const choice = readLanguageChoice(preferences);
   const language = choice === 'device' ? deviceLanguage() : choice;
   void i18n.changeLanguage(language);
   labelPage(language);
+  return language;
 }
 
 export function chooseLanguage(
   preferences: Preferences,
   choice: LanguageChoice,
-): void {
+): Language {
   preferences.set(key, choice);
-  applyLanguage(preferences);
+  return applyLanguage(preferences);
 }

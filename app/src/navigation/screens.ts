@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { ScreenName, ScreenProps } from '~/common/routes';
-// accounts, communities
+import * as accounts from '~/modules/accounts';
+import * as communities from '~/modules/communities';
+import * as settings from '~/modules/settings';
 
 // feed, info
 
@@ -17,7 +19,19 @@ export const screens: {
 } = {
   Tabs,
 
-  // accounts, communities
+  Welcome: accounts.WelcomeScreen,
+  SignIn: accounts.SignInScreen,
+  SignUp: accounts.SignUpScreen,
+  RequestLink: accounts.RequestLinkScreen,
+  RedeemLink: accounts.RedeemLinkScreen,
+  NewPassword: accounts.NewPasswordScreen,
+  ConfirmAddress: accounts.ConfirmAddressScreen,
+  ChangePassword: accounts.ChangePasswordScreen,
+  Join: communities.JoinScreen,
+  Profile: communities.ProfileScreen,
+  Handover: communities.HandoverScreen,
+  Settings: settings.SettingsScreen,
+  DeleteAccount: settings.DeleteAccountScreen,
 
   // feed, info
 

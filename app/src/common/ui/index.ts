@@ -20,6 +20,7 @@ export {
   useSchemaForm,
   type SchemaForm,
 } from './forms/useSchemaForm';
+export { useLeaveGuard } from './forms/useLeaveGuard';
 export { useSettled } from './forms/useSettled';
 export { Icon, type IconName } from './icons/Icon';
 export { KitRoot } from './KitRoot';
@@ -31,6 +32,7 @@ export { AuthorLine } from './layout/AuthorLine';
 export { Banner } from './layout/Banner';
 export { Card } from './layout/Card';
 export { Divider } from './layout/Divider';
+export { Intro } from './layout/Intro';
 export { ListRow } from './layout/ListRow';
 export { SectionTitle } from './layout/SectionTitle';
 export { Inline, Stack } from './layout/Stack';

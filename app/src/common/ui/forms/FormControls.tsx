@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   useController,
   useFormState,
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Schema } from 'yup';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Banner } from '../layout/Banner';
@@ -85,16 +86,32 @@ export function FormChoice<Values extends FieldValues>({
 /** The form's main button, under any failure that belongs to no field. */
 export function FormSubmit<Values extends FieldValues>({
   form,
+  children,
   ...button
-}: { form: SchemaForm<Values> } & ButtonProps): ReactElement {
+}: {
+  form: SchemaForm<Values>;
+  /** Lesser buttons, under the main one. */ children?: ReactNode;
+} & ButtonProps): ReactElement {
+  const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   return (
     <>
       {errors.root?.message ? (
-        <Banner tone="danger" message={errors.root.message} announced />
+        <Banner tone="danger" message={errors.root.message} announced>
+          {errors.root.type === 'passing' && (
+            <Button
+              compact
+              variant="outlined"
+              tone="danger"
+              label={t('retry')}
+              onPress={button.onPress}
+            />
+          )}
+        </Banner>
       ) : null}
       <Stack padded>
         <Button busy={isSubmitting} {...button} />
+        {children}
       </Stack>
     </>
   );

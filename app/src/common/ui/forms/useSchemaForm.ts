@@ -73,7 +73,13 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
       ),
     );
     if (onForm.length === 0)
-      form.setError('root', { message: messages[0]?.[1] ?? errorText(error) });
+      form.setError('root', {
+        type:
+          error instanceof ApiError && error.passing && !error.retryAfter
+            ? 'passing'
+            : 'refused',
+        message: messages[0]?.[1] ?? errorText(error),
+      });
   }
 
   const submitWith: SchemaForm<Values>['submitWith'] = save => () => {

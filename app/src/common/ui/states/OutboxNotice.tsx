@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '~/services';
+import { useServices, type OutboxItem } from '~/services';
 import { space } from '~/styles';
 import { Button } from '../buttons/Button';
 import { Icon } from '../icons/Icon';
@@ -11,11 +11,7 @@ import { Text } from '../typography/Text';
 import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
-  item: {
-    clientId: string;
-    state: 'sending' | 'waiting' | 'cancelling' | 'refused';
-    refusal: { message: string } | null;
-  };
+  item: Pick<OutboxItem, 'clientId' | 'state' | 'refusal' | 'postponement'>;
   onEdit?: () => void;
 }
 
@@ -28,7 +24,8 @@ export function OutboxNotice({ item, onEdit }: Props): ReactElement {
   const text =
     item.state === 'refused'
       ? item.refusal?.message
-      : t(`outbox.${item.state}`);
+      : (item.state === 'waiting' && item.postponement?.message) ||
+        t(`outbox.${item.state}`);
   const ink = refused ? 'danger' : 'muted';
   useAnnouncement(text);
 

@@ -1,0 +1,35 @@
+import type { Member, Page } from '@doorstep/contract';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { communityKey, unsaved, useServices } from '~/services';
+
+/** The active members who could take over as referent. */
+export function useSuccessors(
+  communityId: string,
+  q: string,
+): UseInfiniteQueryResult<InfiniteData<Page<Member>>> {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    ...unsaved,
+    queryKey: communityKey(communityId, 'successors', q),
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const page = await api.call('listMembers', {
+        params: { communityId },
+        query: { q, cursor },
+        signal,
+      });
+      return {
+        ...page,
+        items: page.items.filter(member => member.role !== 'referent'),
+      };
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  });
+}

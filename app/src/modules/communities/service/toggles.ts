@@ -1,0 +1,23 @@
+import type { Membership } from '@doorstep/contract';
+import { defineOutboxKind } from '~/services';
+
+export type Toggles = Pick<
+  Membership,
+  'directoryVisible' | 'notifyHelp' | 'notifyNews' | 'notifyMessages'
+>;
+
+export const changeToggles = defineOutboxKind<{
+  communityId: string;
+  change: Partial<Toggles>;
+}>({
+  name: 'communities.toggles',
+  lane: ({ communityId }) => `membership ${communityId}`,
+  repeatable: true,
+  async send({ payload: { communityId, change } }, { api, session }) {
+    await api.call('updateMembership', {
+      params: { communityId },
+      body: change,
+    });
+    await session.refresh();
+  },
+});

@@ -1,0 +1,2 @@
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
