@@ -1,7 +1,9 @@
 import { accountsModule } from './modules/accounts';
+import { alertsModule } from './modules/alerts';
 import { communitiesModule } from './modules/communities';
 import { directoryModule } from './modules/directory';
 import { filesModule } from './modules/files';
+import { moderationModule } from './modules/moderation';
 import { notificationsModule } from './modules/notifications';
 import { socketModule } from './modules/socket';
 import type { Module } from './platform/module';
@@ -15,5 +17,7 @@ export const modules: readonly Module[] = [
   communitiesModule,
   notificationsModule,
   directoryModule,
+  alertsModule,
+  moderationModule,
   socketModule,
 ];

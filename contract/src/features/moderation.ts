@@ -35,9 +35,8 @@ const reportCaseRecord = out.record({
   snapshot: out.record({
     author: personRecord.nullable(),
     title: out.stringOrNull,
-    text: out.stringOrNull,
+    text: out.string,
     photoUrl: out.stringOrNull,
-    createdAt: out.time,
   }),
   outcome: out.oneOf(reportOutcomes).nullable(),
   handledAt: out.timeOrNull,

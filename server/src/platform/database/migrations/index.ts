@@ -1,8 +1,10 @@
 import type { Migration } from '../columns';
 import { createAccounts } from './accounts';
+import { createAlerts } from './alerts';
 import { createCommunities } from './communities';
 import { createDirectory } from './directory';
 import { createFiles } from './files';
+import { createModeration } from './moderation';
 import { createNotifications } from './notifications';
 import { createPlatform } from './platform';
 
@@ -14,4 +16,6 @@ export const migrations: Record<string, Migration> = {
   files: createFiles,
   notifications: createNotifications,
   directory: createDirectory,
+  alerts: createAlerts,
+  moderation: createModeration,
 };

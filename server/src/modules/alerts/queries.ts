@@ -1,0 +1,81 @@
+import type { Alert, Page, RouteQuery } from '@doorstep/contract';
+import { flag } from '../../platform/database/columns';
+import type { Db } from '../../platform/database/database';
+import { mapPage, readPage } from '../../platform/paging';
+import { loadPeople, loadPerson } from '../accounts';
+import { accessCommunity } from '../communities';
+import { type AlertRow, seenByMember } from './access';
+import { toAlert } from './records';
+
+export async function listAlerts(
+  db: Db,
+  userId: string,
+  communityId: string,
+  { status, ...paging }: RouteQuery<'listAlerts'>,
+): Promise<Page<Alert>> {
+  const { isReferent } = await accessCommunity(db, userId, communityId);
+  const alerts = db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('communityId', '=', communityId)
+    .$if(!isReferent, query => query.where(seenByMember(userId)))
+    .$if(status !== undefined, query =>
+      query.where('resolved', '=', flag(status === 'resolved')),
+    );
+  const page = await readPage(alerts, paging, 'desc', {
+    createdAt: 'number',
+    id: 'string',
+  });
+  const personOf = await loadPeople(
+    db,
+    page.items.map(row => row.authorId),
+  );
+  return mapPage(page, row => toAlert(row, personOf(row.authorId)));
+}
+
+export function findByClientId(
+  db: Db,
+  authorId: string,
+  clientId: string,
+): Promise<AlertRow | undefined> {
+  return db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('authorId', '=', authorId)
+    .where('clientId', '=', clientId)
+    .executeTakeFirst();
+}
+
+export async function countRaisedAfter(
+  db: Db,
+  authorId: string,
+  communityId: string,
+  after: number,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('alerts')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('authorId', '=', authorId)
+    .where('communityId', '=', communityId)
+    .where('createdAt', '>', after)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Without the note, which is a referent's and may be newer than their membership. */
+export async function alertsRaisedBy(
+  db: Db,
+  authorId: string,
+): Promise<Omit<Alert, 'note'>[]> {
+  const author = await loadPerson(db, authorId);
+  const rows = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('authorId', '=', authorId)
+    .orderBy('createdAt')
+    .execute();
+  return rows.map(row => {
+    const { note, ...own } = toAlert(row, author);
+    return own;
+  });
+}

@@ -1,0 +1,21 @@
+import type { RouteHandlers } from '../../platform/http/handlers';
+import { accessAlert } from './access';
+import { attachAlertPhoto, updateAlert } from './changes';
+import { listAlerts } from './queries';
+import { raiseAlert } from './raise';
+import { presentAlert } from './records';
+
+export const alertHandlers: RouteHandlers = {
+  listAlerts: (ctx, { userId, params, query }) =>
+    listAlerts(ctx.db, userId, params.communityId, query),
+  raiseAlert: (ctx, { userId, params, body }) =>
+    raiseAlert(ctx, userId, params.communityId, body),
+  async getAlert({ db }, { userId, params }) {
+    const { alert } = await accessAlert(db, userId, params.alertId);
+    return presentAlert(db, alert);
+  },
+  updateAlert: (ctx, { userId, params, body }) =>
+    updateAlert(ctx, userId, params.alertId, body),
+  attachAlertPhoto: (ctx, { userId, params, body }) =>
+    attachAlertPhoto(ctx, userId, params.alertId, body.photoUrl),
+};
