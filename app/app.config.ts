@@ -1,12 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
 const identifier = process.env.DOORSTEP_APP_ID ?? 'org.doorstep.app';
+const mark = './assets/mark.png';
+const blue = '#1570B8';
 
 const config: ExpoConfig = {
   name: 'Doorstep',
   slug: 'doorstep',
   version: '1.0.0',
   scheme: 'doorstep',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: identifier,
@@ -15,6 +18,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: identifier,
+    adaptiveIcon: {
+      foregroundImage: mark,
+      monochromeImage: mark,
+      backgroundColor: blue,
+    },
     // The cache holds door codes and private messages.
     allowBackup: false,
     // Expo's template asks for these; Doorstep uses none of them.
@@ -23,9 +31,23 @@ const config: ExpoConfig = {
       'android.permission.VIBRATE',
     ],
   },
+  locales: {
+    fr: {
+      ios: {
+        NSPhotoLibraryUsageDescription:
+          'Doorstep n’ouvre vos photos que lorsque vous en joignez une à une publication, un message ou votre profil.',
+        NSCameraUsageDescription:
+          'Doorstep n’utilise l’appareil photo que lorsque vous prenez une photo à joindre.',
+      },
+    },
+  },
   web: { output: 'single', bundler: 'metro' },
   plugins: [
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    [
+      'expo-splash-screen',
+      { image: mark, imageWidth: 240, backgroundColor: blue },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

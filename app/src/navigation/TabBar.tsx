@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TabParams } from '~/common/routes';
 import { Count, Icon, Tappable, Text, type IconName } from '~/common/ui';
-import { defineStyles, size } from '~/styles';
+import { defineStyles, size, type ColorName } from '~/styles';
 import { useTabCounts } from './tabContents';
 
 const icons: Record<keyof TabParams, IconName> = {
@@ -13,6 +13,8 @@ const icons: Record<keyof TabParams, IconName> = {
   Info: 'apartment',
   Messages: 'chat-bubble',
 };
+
+const inkOf = (selected: boolean): ColorName => (selected ? 'accent' : 'muted');
 
 export function TabBar({
   state,
@@ -27,7 +29,7 @@ export function TabBar({
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParams;
         const selected = index === state.index;
-        const color = selected ? 'accent' : 'muted';
+        const color = inkOf(selected);
         const tab = t(`tabs.${name}`);
         const count = counts[name] ?? 0;
         return (

@@ -19,6 +19,9 @@ export interface TappableProps extends Omit<
   children?: ReactNode;
 }
 
+// Where the browser draws the keyboard's focus: see public/index.html.
+const ringOutside = { dataSet: { ring: 'outside' } };
+
 /** The base of every control: a role, a thumb-sized target and a visible press. */
 export function Tappable({
   role = 'button',
@@ -38,6 +41,7 @@ export function Tappable({
         pressed && styles[feedback],
       ]}
       {...keyboardPress(role, props.disabled ? undefined : onPress)}
+      {...(feedback === 'dim' && ringOutside)}
       {...props}
     />
   );

@@ -26,7 +26,6 @@ import { errorText } from '../states/errorText';
 import { CharacterCount } from './CharacterCount';
 import { FieldError } from './FieldError';
 import { bareInput, sendOnEnter, useGrowth } from './textInput';
-import { problemText } from './useSchemaForm';
 
 interface Props {
   label: string;
@@ -57,7 +56,7 @@ export function Composer({
   children,
   ref,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'contract']);
   const styles = useStyles();
   const colors = useColors();
   const toast = useToast();
@@ -99,10 +98,7 @@ export function Composer({
       )}
       {!fits && (
         <FieldError
-          message={problemText({
-            key: 'tooLong',
-            values: { max: maxCharacters },
-          })}
+          message={t('contract:fields.tooLong', { max: maxCharacters })}
         />
       )}
       <View style={styles.count}>

@@ -6,7 +6,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { Icon, type IconName } from '../icons/Icon';
 import { tones, type Tone } from '../labels/tones';
-import { useAnnouncement } from '../states/useAnnouncement';
+import { spokenAtOnce, useAnnouncement } from '../states/useAnnouncement';
 import { Text } from '../typography/Text';
 
 interface Props {
@@ -45,7 +45,7 @@ export function Banner({
         color={ink}
       />
       <View style={styles.body}>
-        <View {...(announced && { role: 'alert', 'aria-live': 'assertive' })}>
+        <View {...(announced && spokenAtOnce)}>
           {title ? (
             <Text variant="smallStrong" color={ink}>
               {title}

@@ -5,7 +5,7 @@ import { Avatar } from '../avatar/Avatar';
 import { Button } from '../buttons/Button';
 import type { IconName } from '../icons/Icon';
 import { Text } from '../typography/Text';
-import { useAnnouncement } from './useAnnouncement';
+import { spokenAtOnce, useAnnouncement } from './useAnnouncement';
 
 interface Props {
   icon: IconName;
@@ -29,7 +29,7 @@ export function EmptyState({
     <View style={styles.centre}>
       <Avatar icon={icon} size={72} />
       <Text
-        {...(announced && { role: 'alert', 'aria-live': 'assertive' })}
+        {...(announced && spokenAtOnce)}
         variant="subheading"
         centered
         style={styles.words}>

@@ -8,3 +8,9 @@ export function useAnnouncement(text: string | null | undefined): void {
       AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }
+
+/** The props of a view whose text screen readers speak as soon as it appears. */
+export const spokenAtOnce = {
+  role: 'alert',
+  'aria-live': 'assertive',
+} as const;

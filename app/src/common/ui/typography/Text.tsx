@@ -32,9 +32,13 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const asHeading = heading && {
+    role: 'heading' as const,
+    'aria-level': heading,
+  };
   return (
     <NativeText
-      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...asHeading}
       maxFontSizeMultiplier={capped ? barTextScale : undefined}
       style={[
         (capped ? barTypography : typography)[variant],
