@@ -12,6 +12,7 @@ import type { Module } from './module';
 import type { Settings } from './settings';
 import { folderStore } from './store/folder';
 import { s3Store } from './store/s3';
+import { clearScratch, scratchFolder } from './store/scratch';
 import type { FileStore } from './store/store';
 
 export interface ContextOptions {
@@ -73,6 +74,8 @@ export async function openContext(
   const { settings, clock = systemClock, isDemo = false } = options;
   const log = options.log ?? createLog(settings.logLevel);
   await prepareFolder(settings.dataDir);
+  await prepareFolder(scratchFolder(settings));
+  await clearScratch(settings);
   const store = await openStore(settings);
   const db = await openMigrated(options);
   const transport = settings.smtpUrl

@@ -78,3 +78,9 @@ export function toRefusal(error: unknown, log: Log): Refusal {
     retryAfter: OUTAGE_RETRY_SECONDS,
   });
 }
+
+/** For a refusal that a transaction returns, so as to commit what it counted. */
+export function unlessRefused<Value>(outcome: Value | Refusal): Value {
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

@@ -32,6 +32,8 @@ export interface Settings {
   uploadMegabytesPerDay: number;
 }
 
+export const SQLITE_FILE = 'doorstep.sqlite';
+
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 function text(env: Environment, name: string): string | null {
@@ -140,6 +142,6 @@ export function readSettings(env: Environment, dataDir: string): Settings {
     repliesPerDay: count(env, 'REPLIES_PER_DAY', 300),
     threadsPerDay: count(env, 'THREADS_PER_DAY', 100),
     referentThreadsPerDay: count(env, 'REFERENT_THREADS_PER_DAY', 1000),
-    uploadMegabytesPerDay: count(env, 'UPLOAD_MEGABYTES_PER_DAY', 1000),
+    uploadMegabytesPerDay: count(env, 'UPLOAD_MEGABYTES_PER_DAY', 1024),
   };
 }

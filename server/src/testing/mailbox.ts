@@ -46,7 +46,7 @@ export class Mailbox {
           ),
           link,
           token: /token=([^&]+)/.exec(link)?.[1] ?? '',
-          code: /^\s*(\d{6})$/m.exec(text)?.[1] ?? '',
+          code: /^\s*(\d{8})$/m.exec(text)?.[1] ?? '',
         });
         done();
       }, done);

@@ -1,8 +1,30 @@
+import { HOUR } from '../../platform/clock';
+import type { Context } from '../../platform/context';
 import type { Module } from '../../platform/module';
+import { routes } from './routes';
 import { authenticate } from './sessions';
 
+export { updateProfile } from './account';
+export { type AttemptLimit, openAttempts } from './attempts';
+export { createRecoveryLink, RECOVERY_LIFE_HOURS } from './links';
+export { hashNewPassword } from './passwords';
 export { loadPeople, loadPerson, toPerson } from './people';
 export { authenticate, startSession } from './sessions';
-export { accessAccount, createUser, findUserByEmail } from './users';
+export {
+  accessAccount,
+  createUser,
+  findUserByEmail,
+  type UserRow,
+} from './users';
 
-export const accountsModule: Module = { authenticate };
+async function sweepExpired({ db, clock }: Context): Promise<void> {
+  for (const table of ['sessions', 'mailedLinks', 'attempts'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<', clock.now()).execute();
+  }
+}
+
+export const accountsModule: Module = {
+  routes,
+  authenticate,
+  jobs: [{ name: 'accounts.sweep', everyMs: HOUR, run: sweepExpired }],
+};

@@ -1,4 +1,7 @@
 import type { Module } from '../../platform/module';
+import { isNeighbourOf } from './access';
+import { eraseUser, exportUser, profileChanged } from './person';
+import { routes } from './routes';
 
 export {
   type Access,
@@ -19,6 +22,7 @@ export {
   type MemberDetails,
   updateMemberDetails,
 } from './memberships';
+export { appointReferent } from './members';
 export { cityKey, neighbourhoodKey } from './places';
 export {
   activeCommunityIds,
@@ -31,4 +35,15 @@ export {
 export { toCommunity } from './records';
 export { matchesMemberSearch } from './search';
 
-export const communitiesModule: Module = {};
+export const communitiesModule: Module = {
+  routes,
+  records: {
+    user: {
+      canReadFile: async (db, readerId, userId) =>
+        readerId === userId || isNeighbourOf(db, readerId, userId),
+    },
+  },
+  profileChanged,
+  eraseUser,
+  exportUser,
+};

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { HOUR } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Db, Tx } from '../../platform/database/database';
@@ -20,6 +21,9 @@ export interface FileFacts {
 
 /** Long enough for a backup that began before the file was let go. */
 const DETACHED_LIFE_MS = 6 * HOUR;
+
+/** A condition on `files`: no record holds it. */
+export const isUnheld = sql<boolean>`not exists (select 1 from "attachments" where "fileId" = "files"."id")`;
 
 async function heldBy(tx: Tx, record: RecordRef): Promise<string | undefined> {
   const row = await tx
@@ -119,15 +123,7 @@ export async function detachFiles(
     .updateTable('files')
     .set({ sweepAt: ctx.clock.now() + DETACHED_LIFE_MS })
     .where('id', 'in', fileIds)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('attachments')
-            .select('fileId')
-            .whereRef('fileId', '=', 'files.id'),
-        ),
-      ),
-    )
+    .where(isUnheld)
     .execute();
 }
 

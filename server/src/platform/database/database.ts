@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { Kysely, type Transaction } from 'kysely';
 import { codeOf } from '../host-error';
 import type { Log } from '../log';
-import type { Settings } from '../settings';
+import { type Settings, SQLITE_FILE } from '../settings';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Tables } from './tables';
@@ -22,8 +22,6 @@ export type Tx = Transaction<Tables> & {
 export type Transact = <Result>(
   work: (tx: Tx) => Promise<Result>,
 ) => Promise<Result>;
-
-export const SQLITE_FILE = 'doorstep.sqlite';
 
 const DEADLOCK = '40P01';
 const MOST_ATTEMPTS = 3;

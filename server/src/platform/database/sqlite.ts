@@ -10,6 +10,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { Semaphore } from '../semaphore';
 import { SqliteCompiler } from './compilers';
 
 const BUSY_TIMEOUT_MS = 10_000;
@@ -46,23 +47,6 @@ class Handle {
   }
 }
 
-/** First come, first served. Kysely's own mutex wakes every waiter each time. */
-class WriteLock {
-  held = false;
-  readonly #waiting: (() => void)[] = [];
-
-  async acquire(): Promise<void> {
-    if (this.held) await new Promise<void>(wake => this.#waiting.push(wake));
-    this.held = true;
-  }
-
-  release(): void {
-    const next = this.#waiting.shift();
-    if (next) next();
-    else this.held = false;
-  }
-}
-
 /** What Kysely holds for one statement or one transaction. */
 class Lease implements DatabaseConnection {
   #transaction: Handle | null = null;
@@ -73,15 +57,10 @@ class Lease implements DatabaseConnection {
     const { sql, parameters } = query;
     const { writer, reader, lock } = this.driver;
     if (this.#transaction) return this.#transaction.run(sql, parameters);
-    if (!lock.held) return writer.run(sql, parameters);
+    if (!lock.full) return writer.run(sql, parameters);
     // Reads neither wait for an open transaction nor see its writes.
     if (reader.prepare(sql).readonly) return reader.run(sql, parameters);
-    await lock.acquire();
-    try {
-      return writer.run(sql, parameters);
-    } finally {
-      lock.release();
-    }
+    return lock.run(() => writer.run<Row>(sql, parameters));
   }
 
   streamQuery(): never {
@@ -121,7 +100,8 @@ class Lease implements DatabaseConnection {
 class SqliteDriver implements Driver {
   readonly writer: Handle;
   readonly reader: Handle;
-  readonly lock = new WriteLock();
+  // Kysely's own mutex wakes every waiter at each release.
+  readonly lock = new Semaphore(1);
 
   constructor(readonly file: string) {
     this.writer = new Handle(file);
@@ -151,10 +131,10 @@ class SqliteDriver implements Driver {
   }
 
   async destroy(): Promise<void> {
-    await this.lock.acquire();
-    this.reader.native.close();
-    this.writer.native.close();
-    this.lock.release();
+    await this.lock.run(() => {
+      this.reader.native.close();
+      this.writer.native.close();
+    });
   }
 }
 

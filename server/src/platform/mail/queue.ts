@@ -6,6 +6,7 @@ import type { Db, Tx } from '../database/database';
 import type { Tables } from '../database/tables';
 import { newId } from '../ids';
 import type { Log } from '../log';
+import { Semaphore } from '../semaphore';
 import {
   isRejectedRecipient,
   type Mail,
@@ -28,7 +29,7 @@ const FIRST_RETRY_MS = 10 * SECOND;
 const LONGEST_RETRY_MS = 10 * MINUTE;
 
 export class MailQueue {
-  #sending: Promise<void> | null = null;
+  readonly #turns = new Semaphore(1);
   #wokenAgain = false;
   #stopped = false;
 
@@ -75,15 +76,16 @@ export class MailQueue {
   /** Resolves once all that is due has been tried. */
   flush(): Promise<void> {
     this.#wokenAgain = true;
-    this.#sending ??= this.#sendAllDue()
-      .catch(err => this.log.warn({ err }, 'The mail queue cannot be read'))
-      .finally(() => (this.#sending = null));
-    return this.#sending;
+    return this.#turns.run(() =>
+      this.#sendAllDue().catch(err =>
+        this.log.warn({ err }, 'The mail queue cannot be read'),
+      ),
+    );
   }
 
   async stop(): Promise<void> {
     this.#stopped = true;
-    await this.#sending;
+    await this.flush();
     this.transport?.close();
   }
 
