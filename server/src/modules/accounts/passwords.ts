@@ -18,21 +18,7 @@ const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 // Hashing shares Node's four worker threads with files and photos.
 const hashers = new Semaphore(2);
 
-let commonPasswords: Promise<Set<string>> | undefined;
 let decoyHash: Promise<string> | undefined;
-
-async function isCommon(password: string): Promise<boolean> {
-  commonPasswords ??= import('@zxcvbn-ts/language-common').then(
-    ({ dictionary }) =>
-      new Set(
-        dictionary['passwords-common'].filter(
-          common => common.length >= limits.passwordMin,
-        ),
-      ),
-  );
-  const repeats = /^(.{1,4})\1+$/su.test(password);
-  return repeats || (await commonPasswords).has(password.toLowerCase());
-}
 
 // Keyboards differ in how they compose an accented letter.
 function hashPassword(password: string): Promise<string> {
@@ -40,8 +26,11 @@ function hashPassword(password: string): Promise<string> {
 }
 
 export async function hashNewPassword(password: string): Promise<string> {
-  if (await isCommon(password))
+  // The list is large, and most starts of the server never need it.
+  const { isCommonPassword } = await import('./common-passwords');
+  if (isCommonPassword(password)) {
     throw invalidField('password', 'commonPassword');
+  }
   return hashPassword(password);
 }
 
