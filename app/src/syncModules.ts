@@ -1,6 +1,13 @@
+import { alertsSync } from '~/modules/alerts';
+import { moderationSync } from '~/modules/moderation';
 import { accountsSync } from '~/modules/accounts';
 import { communitiesSync } from '~/modules/communities';
 import type { SyncModule } from '~/services';
 
 /** Each feature's outbox kinds, frame handlers and catch-up. */
-export const syncModules: SyncModule[] = [accountsSync, communitiesSync];
+export const syncModules: SyncModule[] = [
+  alertsSync,
+  moderationSync,
+  accountsSync,
+  communitiesSync,
+];

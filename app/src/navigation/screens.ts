@@ -11,6 +11,14 @@ import * as settings from '~/modules/settings';
 // directory, messages, notifications
 
 // alerts, moderation
+import { AlertScreen, AlertsScreen, RaiseAlertScreen } from '~/modules/alerts';
+import {
+  AdminScreen,
+  CodesScreen,
+  MembersScreen,
+  ReportScreen,
+  ReportsScreen,
+} from '~/modules/moderation';
 
 import { Tabs } from './Tabs';
 
@@ -40,4 +48,12 @@ export const screens: {
   // directory, messages, notifications
 
   // alerts, moderation
+  Alerts: AlertsScreen,
+  AlertNew: RaiseAlertScreen,
+  Alert: AlertScreen,
+  Admin: AdminScreen,
+  AdminCodes: CodesScreen,
+  AdminMembers: MembersScreen,
+  AdminReports: ReportsScreen,
+  Report: ReportScreen,
 };

@@ -1,0 +1,6 @@
+export { ActiveAlertBanner } from './components/ActiveAlertBanner';
+export { RaiseAlertButton } from './components/RaiseAlertButton';
+export { AlertScreen } from './screens/AlertScreen';
+export { AlertsScreen } from './screens/AlertsScreen';
+export { RaiseAlertScreen } from './screens/RaiseAlertScreen';
+export { alertsSync } from './service/alertsSync';

@@ -1,0 +1,126 @@
+import {
+  alertCategories,
+  alertInput,
+  type AlertInput,
+} from '@doorstep/contract';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '~/common/routes';
+import {
+  Banner,
+  Divider,
+  FormChoice,
+  FormField,
+  FormSubmit,
+  PhotoField,
+  ScrollScreen,
+  useSchemaForm,
+  useToast,
+} from '~/common/ui';
+import {
+  communityKey,
+  useActiveCommunity,
+  useDraft,
+  useServices,
+  type LocalFile,
+} from '~/services';
+import { CallButton } from '../components/CallButton';
+import { useSendConfirmation } from '../hooks/useSendConfirmation';
+import { raiseAlert } from '../service/alertsSync';
+import { categoryIcons } from '../utils/looks';
+
+const blank: Partial<AlertInput> = { description: '', audience: 'all' };
+
+export function RaiseAlertScreen({
+  navigation,
+}: ScreenProps<'AlertNew'>): ReactElement {
+  const residence = useActiveCommunity();
+  const { t } = useTranslation('alerts');
+  const { community } = residence;
+  const { outbox } = useServices();
+  const toast = useToast();
+  const confirmSending = useSendConfirmation();
+  const [photo, setPhoto] = useState<LocalFile | null>(null);
+  const [draft, setDraft, clearDraft] = useDraft(
+    communityKey(community.id, 'alerts', 'draft'),
+    blank,
+  );
+  const form = useSchemaForm(alertInput, draft);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => setDraft(values),
+      }),
+    [form, setDraft],
+  );
+  const hasReferent = community.referentCount > 0;
+
+  const submit = form.submitWith(async alert => {
+    if (alert.audience === 'referent' && !hasReferent) {
+      form.setError('audience', { message: t('form.noReferent') });
+      return;
+    }
+    if (!(await confirmSending(alert, residence))) return;
+    const clientId = await outbox.add(
+      raiseAlert,
+      { ...alert, communityId: community.id, writtenAt: Date.now() },
+      { attachment: photo },
+    );
+    clearDraft();
+    navigation.popTo('Alerts');
+    if ((await outbox.outcome(clientId)).state === 'sent')
+      toast(t('sent'), { icon: 'check' });
+  });
+
+  return (
+    <ScrollScreen title={t('raise')} subtitle={community.name}>
+      <Banner
+        tone="danger"
+        title={t('emergency.title')}
+        message={t('emergency.message')}>
+        <CallButton number={community.emergencyNumber} />
+      </Banner>
+      <FormChoice
+        form={form}
+        name="category"
+        label={t('form.category')}
+        options={alertCategories.map(value => ({
+          value,
+          label: t(`category.${value}`),
+          icon: categoryIcons[value],
+        }))}
+      />
+      <FormField
+        form={form}
+        name="description"
+        label={t('form.description')}
+        placeholder={t('form.descriptionExample')}
+        optional
+        multiline
+      />
+      <PhotoField photo={photo} onChange={setPhoto} />
+      <Divider />
+      <FormChoice
+        form={form}
+        name="audience"
+        label={t('form.audience')}
+        options={[
+          { value: 'all', label: t('audience.all'), hint: t('form.allHint') },
+          {
+            value: 'referent',
+            label: t('audience.referent'),
+            hint: t(hasReferent ? 'form.referentHint' : 'form.noReferent'),
+            disabled: !hasReferent,
+          },
+        ]}
+      />
+      <FormSubmit
+        form={form}
+        tone="danger"
+        label={t('form.continue')}
+        onPress={submit}
+      />
+    </ScrollScreen>
+  );
+}
