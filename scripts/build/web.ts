@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 
 import { runTool } from '../run';
 import { precompressAll } from './precompress';
+import { buildServiceWorker } from './service-worker';
 
 const folder = resolve('dist/web');
 
@@ -12,5 +13,6 @@ export async function buildWeb(): Promise<void> {
   if (!(await runTool('expo', args, { cwd: 'app' }))) {
     throw new Error('The web app did not build.');
   }
+  await buildServiceWorker(folder);
   await precompressAll(folder);
 }

@@ -41,6 +41,7 @@ export function createFakeDevice(
       permission: async () => 'granted',
       ask: async () => 'granted',
       show() {},
+      onTap: () => () => {},
       dismissAll() {},
     },
     reportError: error => console.error(error),

@@ -1,13 +1,13 @@
 import { scrubEvent } from './scrubEvent';
 
-type SentrySdk = typeof import('@sentry/react-native');
+type SentrySdk = typeof import('./sentrySdk');
 
 let sentry: Promise<SentrySdk | null> = Promise.resolve(null);
 
 /** Without a DSN, Sentry's code is never loaded. */
 export async function startCrashReports(
   dsn: string | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN,
-  loadSdk: () => Promise<SentrySdk> = () => import('@sentry/react-native'),
+  loadSdk: () => Promise<SentrySdk> = () => import('./sentrySdk'),
 ): Promise<void> {
   if (!dsn) return;
   sentry = loadSdk().then(

@@ -3,6 +3,7 @@ import { forgetDownloads } from '../files/downloads';
 import { Observable, type Watchable } from '../util/Observable';
 import { openAccountStorage } from './accountStorage';
 import { commonParts } from './commonParts';
+import { keepAppForOffline } from './serviceWorker.web';
 import { systemNotifications } from './systemNotifications';
 import { createTabs } from './tabs';
 import type { Device } from './types';
@@ -17,8 +18,10 @@ function watchNetwork(): Watchable<boolean> {
 }
 
 export function createDevice(): Device {
+  const common = commonParts();
+  keepAppForOffline(common.isInForeground);
   return {
-    ...commonParts(),
+    ...common,
     // A release is served by its own server; the development bundler is not one.
     serverUrl:
       (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || location.origin,

@@ -8,5 +8,6 @@ export const systemNotifications: SystemNotifications = {
   permission: async () => 'granted',
   ask: async () => 'granted',
   show() {},
+  onTap: () => () => {},
   dismissAll() {},
 };

@@ -12,16 +12,10 @@ const isSupported = 'Notification' in window;
 const permission = async (): Promise<NotificationPermission> =>
   isSupported ? permissions[Notification.permission] : 'refused';
 
-const tapHandlers = new Map<string, () => void>();
-
 // Chrome on Android shows only a service worker's notifications, so the worker
 // shows them all, and passes taps back here.
 const worker = async (): Promise<ServiceWorkerRegistration | undefined> =>
   navigator.serviceWorker?.getRegistration();
-
-navigator.serviceWorker?.addEventListener('message', ({ data }) =>
-  tapHandlers.get(data?.tappedNotification)?.(),
-);
 
 export const systemNotifications: SystemNotifications = {
   permission,
@@ -29,15 +23,25 @@ export const systemNotifications: SystemNotifications = {
     if (isSupported) await Notification.requestPermission();
     return permission();
   },
-  async show({ id, title, body, isUrgent }, onTap) {
+  async show(notification) {
     if ((await permission()) !== 'granted') return;
-    tapHandlers.set(id, onTap);
-    // The tag makes several open tabs show one notification between them.
-    const options = { body, tag: id, requireInteraction: isUrgent };
-    await (await worker())?.showNotification(title, options);
+    await (
+      await worker()
+    )?.showNotification(notification.title, {
+      body: notification.body,
+      // The tag makes several open tabs show one notification between them.
+      tag: notification.id,
+      requireInteraction: notification.priority === 'high',
+      data: notification,
+    });
+  },
+  onTap(listener) {
+    const tapped = ({ data }: MessageEvent): void => listener(data);
+    navigator.serviceWorker?.addEventListener('message', tapped);
+    return () =>
+      navigator.serviceWorker?.removeEventListener('message', tapped);
   },
   async dismissAll() {
-    tapHandlers.clear();
     const shown = isSupported ? await (await worker())?.getNotifications() : [];
     shown?.forEach(notification => notification.close());
   },

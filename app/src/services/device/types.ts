@@ -1,3 +1,4 @@
+import type { PushNotification } from '@doorstep/contract';
 import type { AxiosAdapter } from 'axios';
 import type { Cancel, Watchable } from '../util/Observable';
 
@@ -64,17 +65,11 @@ export interface Tabs {
 
 export type NotificationPermission = 'unknown' | 'granted' | 'refused';
 
-export interface SystemNotice {
-  id: string;
-  title: string;
-  body: string;
-  isUrgent: boolean;
-}
-
 export interface SystemNotifications {
   permission(): Promise<NotificationPermission>;
   ask(): Promise<NotificationPermission>;
-  show(notice: SystemNotice, onTap: () => void): void;
+  show(notification: PushNotification): void;
+  onTap(listener: (notification: PushNotification) => void): Cancel;
   dismissAll(): void;
 }
 

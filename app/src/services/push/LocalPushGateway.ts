@@ -10,7 +10,6 @@ export class LocalPushGateway implements PushGateway {
   readonly permission = new Observable<NotificationPermission>('unknown');
 
   private readonly receivers = new Set<PushHandler>();
-  private readonly openers = new Set<PushHandler>();
 
   constructor(
     private readonly device: Device,
@@ -32,23 +31,17 @@ export class LocalPushGateway implements PushGateway {
   };
 
   /** Hears of a tap on a notification that the system showed. */
-  onOpen = (handler: PushHandler): Cancel => {
-    this.openers.add(handler);
-    return () => void this.openers.delete(handler);
-  };
+  onOpen = (handler: PushHandler): Cancel =>
+    this.device.notifications.onTap(handler);
 
   fireTest = (notification: PushNotification): void => {
     this.receive(notification);
   };
 
   receive(notification: PushNotification): void {
+    const { isInForeground, notifications } = this.device;
     this.receivers.forEach(handler => handler(notification));
-    if (this.device.isInForeground.get()) return;
-    const { id, title, body, priority } = notification;
-    this.device.notifications.show(
-      { id, title, body, isUrgent: priority === 'high' },
-      () => this.openers.forEach(handler => handler(notification)),
-    );
+    if (!isInForeground.get()) notifications.show(notification);
   }
 
   /** Follows the system's setting, which can change while the app is away. Never prompts. */
