@@ -35,6 +35,7 @@ export type ChangeTopic =
   | 'directory'
   | 'blocks'
   | 'conversations'
+  | 'helpActivity'
   | 'feed'
   | 'info'
   | 'reports';

@@ -3,8 +3,10 @@ import { alertsModule } from './modules/alerts';
 import { communitiesModule } from './modules/communities';
 import { directoryModule } from './modules/directory';
 import { filesModule } from './modules/files';
+import { helpModule } from './modules/help';
 import { moderationModule } from './modules/moderation';
 import { notificationsModule } from './modules/notifications';
+import { servicesModule } from './modules/services';
 import { socketModule } from './modules/socket';
 import type { Module } from './platform/module';
 import { statusModule } from './platform/status';
@@ -17,6 +19,8 @@ export const modules: readonly Module[] = [
   communitiesModule,
   notificationsModule,
   directoryModule,
+  servicesModule,
+  helpModule,
   alertsModule,
   moderationModule,
   socketModule,

@@ -49,7 +49,6 @@ export type HelpReply = InferType<typeof helpReplyRecord>;
 
 const helpDetailRecord = out.record({
   ...requestFields,
-  helpfulReply: helpReplyRecord.nullable(),
   muted: out.boolean,
 });
 export type HelpDetail = InferType<typeof helpDetailRecord>;

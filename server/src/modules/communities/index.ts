@@ -19,6 +19,7 @@ export { issueFounderCode, issueInvite } from './invites';
 export {
   addMember,
   changeRole,
+  lockCommunity,
   type MemberDetails,
   updateMemberDetails,
 } from './memberships';

@@ -4,9 +4,11 @@ import { createAlerts } from './alerts';
 import { createCommunities } from './communities';
 import { createDirectory } from './directory';
 import { createFiles } from './files';
+import { createHelp } from './help';
 import { createModeration } from './moderation';
 import { createNotifications } from './notifications';
 import { createPlatform } from './platform';
+import { createServices } from './services';
 
 /** Applied in this order. A released migration keeps its name and its effect. */
 export const migrations: Record<string, Migration> = {
@@ -16,6 +18,8 @@ export const migrations: Record<string, Migration> = {
   files: createFiles,
   notifications: createNotifications,
   directory: createDirectory,
+  services: createServices,
+  help: createHelp,
   alerts: createAlerts,
   moderation: createModeration,
 };

@@ -3,12 +3,16 @@ import type { AlertTables } from './alerts';
 import type { CommunityTables } from './communities';
 import type { DirectoryTables } from './directory';
 import type { FileTables } from './files';
+import type { HelpTables } from './help';
 import type { ModerationTables } from './moderation';
 import type { NotificationTables } from './notifications';
 import type { PlatformTables } from './platform';
+import type { ServiceTables } from './services';
 
 export type Tables = PlatformTables &
   AccountTables &
+  HelpTables &
+  ServiceTables &
   AlertTables &
   ModerationTables &
   CommunityTables &

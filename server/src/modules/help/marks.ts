@@ -1,0 +1,144 @@
+import type { HelpActivity } from '@doorstep/contract';
+import { MINUTE } from '../../platform/clock';
+import { flag } from '../../platform/database/columns';
+import type { Db, Tx } from '../../platform/database/database';
+
+const MOST_COUNTED = 100;
+
+/** How long news waits to be read in the app before it is mailed. */
+export const MAIL_DELAY_MS = 10 * MINUTE;
+
+/** Open requests by others, newer than the member's last look at the list, that they have not opened. */
+async function countUnseen(
+  db: Db,
+  userId: string,
+  communityId: string,
+): Promise<number> {
+  const visit = await db
+    .selectFrom('helpVisits')
+    .select('seenUpTo')
+    .where('userId', '=', userId)
+    .where('communityId', '=', communityId)
+    .executeTakeFirst();
+  const unseen = await db
+    .selectFrom('helpRequests')
+    .select('createdAt')
+    .where('communityId', '=', communityId)
+    .where('status', '=', 'open')
+    .where('createdAt', '>', visit?.seenUpTo ?? 0)
+    .where('authorId', '<>', userId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('helpMarks')
+            .select('muted')
+            .where('userId', '=', userId)
+            .whereRef('requestId', '=', 'helpRequests.id'),
+        ),
+      ),
+    )
+    .orderBy('createdAt', 'desc')
+    .limit(MOST_COUNTED)
+    .execute();
+  return unseen.length;
+}
+
+export async function readActivity(
+  db: Db,
+  userId: string,
+  communityId: string,
+): Promise<HelpActivity> {
+  const [unseenRequests, unreadReplies] = await Promise.all([
+    countUnseen(db, userId, communityId),
+    db
+      .selectFrom('helpReplies')
+      .innerJoin('helpRequests', 'helpRequests.id', 'requestId')
+      .select(({ fn }) => ['requestId', fn.countAll<number>().as('count')])
+      .where('unreadBy', '=', userId)
+      .where('communityId', '=', communityId)
+      .groupBy('requestId')
+      .orderBy('requestId', 'desc')
+      .execute(),
+  ]);
+  return { unseenRequests, unreadReplies };
+}
+
+export async function markSeen(
+  tx: Tx,
+  userId: string,
+  communityId: string,
+  upTo: number,
+): Promise<void> {
+  // The mark stops at a request that exists, so a wrong clock hides none to come.
+  const newest = await tx
+    .selectFrom('helpRequests')
+    .select('createdAt')
+    .where('communityId', '=', communityId)
+    .where('createdAt', '<=', upTo)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!newest) return;
+  const seenUpTo = newest.createdAt;
+  await tx
+    .insertInto('helpVisits')
+    .values({ userId, communityId, seenUpTo, mailedUpTo: 0, mailedAt: 0 })
+    .onConflict(conflict =>
+      conflict
+        .columns(['userId', 'communityId'])
+        .doUpdateSet({ seenUpTo })
+        .where('helpVisits.seenUpTo', '<', seenUpTo),
+    )
+    .execute();
+}
+
+export async function markRead(
+  tx: Tx,
+  userId: string,
+  requestId: string,
+  upTo: number,
+): Promise<void> {
+  await tx
+    .insertInto('helpMarks')
+    .values({ userId, requestId, muted: 0 })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  await tx
+    .updateTable('helpReplies')
+    .set({ unreadBy: null, mailAt: null })
+    .where('requestId', '=', requestId)
+    .where('unreadBy', '=', userId)
+    .where('createdAt', '<=', upTo)
+    .execute();
+}
+
+export async function setMuted(
+  tx: Tx,
+  userId: string,
+  requestId: string,
+  isMuted: boolean,
+): Promise<void> {
+  const muted = flag(isMuted);
+  await tx
+    .insertInto('helpMarks')
+    .values({ userId, requestId, muted })
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'requestId']).doUpdateSet({ muted }),
+    )
+    .execute();
+}
+
+export async function withoutMuters(
+  db: Db,
+  requestId: string,
+  userIds: string[],
+): Promise<string[]> {
+  const muters = await db
+    .selectFrom('helpMarks')
+    .select('userId')
+    .where('userId', 'in', userIds)
+    .where('requestId', '=', requestId)
+    .where('muted', '=', 1)
+    .execute();
+  return userIds.filter(id => !muters.some(({ userId }) => userId === id));
+}

@@ -1,0 +1,99 @@
+// A request's entries are stored twice. `helpWords` finds the few requests that
+// hold a rare word; `helpRequests.words` tells whether a given one holds a word.
+import { inChunks } from '../../../platform/database/chunks';
+import type { Db, Tx } from '../../../platform/database/database';
+import type { RequestRow } from '../records';
+import { entriesOfText, entriesOfTitle } from './words';
+
+async function readEntries(tx: Tx, requestId: string): Promise<Set<string>> {
+  const { words } = await tx
+    .selectFrom('helpRequests')
+    .select('words')
+    .where('id', '=', requestId)
+    .executeTakeFirstOrThrow();
+  return new Set(words.split(' ').slice(1));
+}
+
+async function writeEntries(
+  tx: Tx,
+  { id, communityId, createdAt: askedAt }: RequestRow,
+  before: Set<string>,
+  after: Set<string>,
+): Promise<void> {
+  const gone = [...before].filter(word => !after.has(word));
+  const added = [...after].filter(word => !before.has(word));
+  if (gone.length + added.length === 0) return;
+  if (gone.length > 0) {
+    await tx
+      .deleteFrom('helpWords')
+      .where('communityId', '=', communityId)
+      .where('word', 'in', gone)
+      .where('askedAt', '=', askedAt)
+      .execute();
+  }
+  for (const words of inChunks(added)) {
+    await tx
+      .insertInto('helpWords')
+      .values(words.map(word => ({ communityId, word, askedAt })))
+      .execute();
+  }
+  await tx
+    .updateTable('helpRequests')
+    .set({ words: ['', ...after].join(' ') })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Makes the index match a locked request and its stored replies. */
+export async function reindex(tx: Tx, request: RequestRow): Promise<void> {
+  const replies = await tx
+    .selectFrom('helpReplies')
+    .select('body')
+    .where('requestId', '=', request.id)
+    .execute();
+  const entries = [
+    ...entriesOfTitle(request.title),
+    ...[request, ...replies].flatMap(({ body }) => entriesOfText(body ?? '')),
+  ];
+  await writeEntries(
+    tx,
+    request,
+    await readEntries(tx, request.id),
+    new Set(entries),
+  );
+}
+
+/** A new reply only adds words, so the others need not be read. */
+export async function indexReply(
+  tx: Tx,
+  request: RequestRow,
+  body: string,
+): Promise<void> {
+  const before = await readEntries(tx, request.id);
+  await writeEntries(
+    tx,
+    request,
+    before,
+    new Set([...before, ...entriesOfText(body)]),
+  );
+}
+
+/** The `createdAt` of the requests that have an entry beginning with `start`, once for each such entry. */
+export async function lookUp(
+  db: Db,
+  communityId: string,
+  start: string,
+  most: number,
+): Promise<number[]> {
+  const rows = await db
+    .selectFrom('helpWords')
+    .select('askedAt')
+    .where('communityId', '=', communityId)
+    .where('word', '>=', start)
+    .where('word', '<', `${start}\x7f`)
+    .orderBy('word', 'desc')
+    .orderBy('askedAt', 'desc')
+    .limit(most)
+    .execute();
+  return rows.map(row => row.askedAt);
+}
