@@ -2,6 +2,7 @@ import { alertsSync } from '~/modules/alerts';
 import { moderationSync } from '~/modules/moderation';
 import { accountsSync } from '~/modules/accounts';
 import { communitiesSync } from '~/modules/communities';
+import { helpSync } from '~/modules/help';
 import type { SyncModule } from '~/services';
 
 /** Each feature's outbox kinds, frame handlers and catch-up. */
@@ -10,4 +11,5 @@ export const syncModules: SyncModule[] = [
   moderationSync,
   accountsSync,
   communitiesSync,
+  helpSync,
 ];

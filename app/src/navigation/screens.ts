@@ -7,6 +7,8 @@ import * as settings from '~/modules/settings';
 // feed, info
 
 // help, services
+import { AskScreen, EditRequestScreen, RequestScreen } from '~/modules/help';
+import { ServicesScreen } from '~/modules/services';
 
 // directory, messages, notifications
 
@@ -44,6 +46,10 @@ export const screens: {
   // feed, info
 
   // help, services
+  HelpNew: AskScreen,
+  HelpRequest: RequestScreen,
+  HelpEdit: EditRequestScreen,
+  Services: ServicesScreen,
 
   // directory, messages, notifications
 

@@ -4,7 +4,7 @@ import type { TabParams } from '~/common/routes';
 import { EmptyState } from '~/common/ui';
 // feed
 
-// help
+import { HelpScreen, useHelpBadge } from '~/modules/help';
 
 // info
 
@@ -21,7 +21,7 @@ function pending(name: keyof TabParams): ComponentType {
 export const tabContents: Record<keyof TabParams, ComponentType> = {
   Feed: pending('Feed'),
 
-  Help: pending('Help'),
+  Help: HelpScreen,
 
   Info: pending('Info'),
 
@@ -34,7 +34,7 @@ export function useUnreadByCommunity(): Record<string, number> {
 
 export function useTabCounts(): Partial<Record<keyof TabParams, number>> {
   return {
-    Help: 0,
+    Help: useHelpBadge(),
 
     Messages: 0,
   };

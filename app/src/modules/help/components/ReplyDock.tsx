@@ -1,0 +1,127 @@
+import { limits, type HelpDetail } from '@doorstep/contract';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Banner, Button, Composer } from '~/common/ui';
+import { useServices } from '~/services';
+import type { RequestActions } from '../hooks/useRequestActions';
+import { useReplyDraft } from '../hooks/useReplyDraft';
+import { replyToRequest } from '../service/outboxKinds';
+
+/** A reply to rewrite: a delivered one by its id, or a queued one by its clientId. */
+export type ReplyInEdit = { body: string } & (
+  { replyId: string } | { clientId: string }
+);
+
+interface Props {
+  request: HelpDetail;
+  actions: RequestActions;
+  editing: ReplyInEdit | null;
+  onEditEnd: () => void;
+  onSent: () => void;
+}
+
+/** The foot of a request: the composer, or why there is none. */
+export function ReplyDock({
+  request,
+  actions,
+  editing,
+  onEditEnd,
+  onSent,
+}: Props): ReactElement {
+  const { t } = useTranslation('help');
+  const { api, outbox } = useServices();
+  const [draft, setDraft] = useReplyDraft(request.id);
+  const address = { communityId: request.communityId, requestId: request.id };
+
+  async function save(reply: ReplyInEdit, body: string): Promise<void> {
+    if ('replyId' in reply) {
+      await actions.change({
+        action: 'editReply',
+        replyId: reply.replyId,
+        body,
+      });
+    } else if (
+      (await outbox.edit(replyToRequest, reply.clientId, {
+        ...address,
+        body,
+      })) === 'delivered'
+    ) {
+      const { id } = await api.call('getReceipt', {
+        params: { clientId: reply.clientId },
+      });
+      if (id === null) await outbox.add(replyToRequest, { ...address, body });
+      else await actions.change({ action: 'editReply', replyId: id, body });
+    }
+    onEditEnd();
+  }
+
+  if (editing) {
+    const key = 'replyId' in editing ? editing.replyId : editing.clientId;
+    return (
+      <ReplyEditor
+        key={key}
+        initial={editing.body}
+        onSave={body => save(editing, body)}
+        onCancel={onEditEnd}
+      />
+    );
+  }
+
+  if (request.status !== 'open') {
+    return (
+      <Banner tone="success" icon="check-circle" message={t('resolve.closed')}>
+        {actions.isMine && (
+          <Button
+            compact
+            variant="outlined"
+            tone="neutral"
+            label={t('resolve.reopen')}
+            onPress={actions.reopen}
+          />
+        )}
+      </Banner>
+    );
+  }
+
+  return (
+    <Composer
+      label={t('reply.write')}
+      sendLabel={t('reply.send')}
+      value={draft}
+      onChangeText={setDraft}
+      maxCharacters={limits.reply}
+      onSend={async body => {
+        await outbox.add(replyToRequest, { ...address, body });
+        onSent();
+      }}
+    />
+  );
+}
+
+interface EditorProps {
+  initial: string;
+  onSave: (body: string) => Promise<void>;
+  onCancel: () => void;
+}
+
+function ReplyEditor({ initial, onSave, onCancel }: EditorProps): ReactElement {
+  const { t } = useTranslation(['help', 'common']);
+  const [text, setText] = useState(initial);
+  const input = useRef<TextInput>(null);
+  useEffect(() => input.current?.focus(), []);
+  return (
+    <>
+      <Banner icon="edit" message={t('reply.editing')} onDismiss={onCancel} />
+      <Composer
+        ref={input}
+        label={t('reply.yours')}
+        sendLabel={t('common:save')}
+        value={text}
+        onChangeText={setText}
+        maxCharacters={limits.reply}
+        onSend={onSave}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Photo, Stack, Text } from '~/common/ui';
+import { space } from '~/styles';
+
+interface Props {
+  title: string;
+  body: string | null;
+  photoUrl?: string | null;
+  localUri?: string;
+}
+
+/** The words of a card, with a small photo beside them so that the list stays quick to scan. */
+export function RequestPreview({
+  title,
+  body,
+  photoUrl,
+  localUri,
+}: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Stack gap="xs" style={styles.words}>
+        <Text variant="subheading">{title}</Text>
+        {body ? (
+          <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>
+        ) : null}
+      </Stack>
+      {photoUrl || localUri ? (
+        <Photo inert url={photoUrl} localUri={localUri} style={styles.photo} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.m,
+    marginBottom: space.xs,
+  },
+  words: { flex: 1 },
+  photo: { width: 72, aspectRatio: 1 },
+});

@@ -1,0 +1,62 @@
+import type { HelpDetail } from '@doorstep/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '~/common/routes';
+import {
+  EmptyState,
+  errorCode,
+  ErrorState,
+  isGone,
+  Loading,
+  ScrollScreen,
+} from '~/common/ui';
+import { useActiveCommunity, useServices } from '~/services';
+import { KeptDraft } from '../components/KeptDraft';
+import { RequestThread } from '../components/RequestThread';
+import { UnsentChanges, UnsentReplies } from '../components/UnsentItems';
+import { useQueuedChanges } from '../hooks/useQueuedChanges';
+import { useReplies } from '../hooks/useReplies';
+import { useRequest } from '../hooks/useRequest';
+import { findListed } from '../service/cache';
+import { requestAfter } from '../utils/queuedChanges';
+
+export function RequestScreen({
+  route,
+}: ScreenProps<'HelpRequest'>): ReactElement {
+  const { t } = useTranslation('help');
+  const { queryClient } = useServices();
+  const { community } = useActiveCommunity();
+  const { requestId } = route.params;
+  const query = useRequest(requestId);
+  const replies = useReplies(requestId);
+  const changes = useQueuedChanges();
+
+  // The list's copy opens at once, and offline too.
+  const listed = query.data
+    ? undefined
+    : findListed(queryClient, community.id, requestId);
+  const known: HelpDetail | undefined =
+    query.data ?? (listed && { ...listed, muted: false });
+  const request = known && requestAfter(known, changes);
+  const deleted =
+    request?.status === 'deleted' ||
+    errorCode(query.error) === 'request_deleted';
+
+  if (request && !deleted && !isGone(query.error))
+    return <RequestThread key={requestId} request={request} query={replies} />;
+
+  return (
+    <ScrollScreen title={t('request.title')}>
+      {deleted ? (
+        <EmptyState icon="delete-outline" title={t('request.deleted')} />
+      ) : query.error ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <Loading />
+      )}
+      <UnsentChanges requestId={requestId} />
+      <UnsentReplies requestId={requestId} />
+      <KeptDraft requestId={requestId} />
+    </ScrollScreen>
+  );
+}
