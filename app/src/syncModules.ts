@@ -3,6 +3,8 @@ import { moderationSync } from '~/modules/moderation';
 import { accountsSync } from '~/modules/accounts';
 import { communitiesSync } from '~/modules/communities';
 import { helpSync } from '~/modules/help';
+import { directorySync } from '~/modules/directory';
+import { messagesSync } from '~/modules/messages';
 import type { SyncModule } from '~/services';
 
 /** Each feature's outbox kinds, frame handlers and catch-up. */
@@ -12,4 +14,6 @@ export const syncModules: SyncModule[] = [
   accountsSync,
   communitiesSync,
   helpSync,
+  directorySync,
+  messagesSync,
 ];

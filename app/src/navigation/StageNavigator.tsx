@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { ScreenName, ScreenParams } from '~/common/routes';
 import { useSheets } from '~/common/ui';
+import { PushNotices } from '~/modules/notifications';
 import { useServices, useSession } from '~/services';
 import { linkingFor, routeForPath, stateForPath } from './links';
 import { openPath } from './openPath';
@@ -57,7 +58,6 @@ export function StageNavigator({ stage, atLaunch }: Props): ReactElement {
 
   const open = (path: string): void =>
     openPath(path, { navigation, stage, communityId: active?.community.id });
-  void open;
 
   return (
     <NavigationContainer
@@ -88,6 +88,7 @@ export function StageNavigator({ stage, atLaunch }: Props): ReactElement {
             />
           ))}
       </Stack.Navigator>
+      {stage !== 'signedOut' && <PushNotices onOpen={open} />}
     </NavigationContainer>
   );
 }

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { TabParams } from '~/common/routes';
 import { CrashBoundary, IconButton, TitleBar } from '~/common/ui';
 import { useCommunityPicker } from '~/modules/communities';
+import { useUnreadByCommunity } from '~/modules/messages';
+import { ReachBanners } from '~/modules/notifications';
 import { useActiveCommunity } from '~/services';
 import { LinkParams } from './LinkParams';
-import { TabBanners, useUnreadByCommunity } from './tabContents';
 
 /** What surrounds every tab: the top bar with the community picker, Admin and Settings. */
 export function TabFrame({
@@ -42,7 +43,7 @@ export function TabFrame({
           </>
         }
       />
-      {name === 'Feed' && <TabBanners />}
+      {name === 'Feed' && <ReachBanners />}
       <View style={styles.fill}>
         <LinkParams>
           <CrashBoundary key={community.id}>{children}</CrashBoundary>

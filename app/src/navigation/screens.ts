@@ -11,6 +11,9 @@ import { AskScreen, EditRequestScreen, RequestScreen } from '~/modules/help';
 import { ServicesScreen } from '~/modules/services';
 
 // directory, messages, notifications
+import * as directory from '~/modules/directory';
+import * as messages from '~/modules/messages';
+import * as notifications from '~/modules/notifications';
 
 // alerts, moderation
 import { AlertScreen, AlertsScreen, RaiseAlertScreen } from '~/modules/alerts';
@@ -52,6 +55,13 @@ export const screens: {
   Services: ServicesScreen,
 
   // directory, messages, notifications
+  Directory: directory.DirectoryScreen,
+  Neighbour: directory.NeighbourScreen,
+  Blocked: directory.BlockedScreen,
+  Skills: directory.SkillsScreen,
+  Thread: messages.ThreadScreen,
+  PastThreads: messages.PastThreadsScreen,
+  Unsubscribe: notifications.UnsubscribeScreen,
 
   // alerts, moderation
   Alerts: AlertsScreen,

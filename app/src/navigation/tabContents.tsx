@@ -9,6 +9,7 @@ import { HelpScreen, useHelpBadge } from '~/modules/help';
 // info
 
 // messages, notifications
+import { MessagesScreen, useUnreadHere } from '~/modules/messages';
 
 function pending(name: keyof TabParams): ComponentType {
   return function Pending(): ReactElement {
@@ -25,21 +26,13 @@ export const tabContents: Record<keyof TabParams, ComponentType> = {
 
   Info: pending('Info'),
 
-  Messages: pending('Messages'),
+  Messages: MessagesScreen,
 };
-
-export function useUnreadByCommunity(): Record<string, number> {
-  return {};
-}
 
 export function useTabCounts(): Partial<Record<keyof TabParams, number>> {
   return {
     Help: useHelpBadge(),
 
-    Messages: 0,
+    Messages: useUnreadHere(),
   };
-}
-
-export function TabBanners(): ReactElement | null {
-  return null;
 }

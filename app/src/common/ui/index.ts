@@ -52,6 +52,7 @@ export { errorCode, errorText, isGone } from './states/errorText';
 export { Loading } from './states/Loading';
 export { OutboxNotice } from './states/OutboxNotice';
 export { QueryView } from './states/QueryView';
+export { useAnnouncement } from './states/useAnnouncement';
 export { LinkedText } from './typography/LinkedText';
 export { Text } from './typography/Text';
 export { usePersonName } from './typography/usePersonName';

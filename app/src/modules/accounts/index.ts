@@ -3,6 +3,7 @@ import { storeLanguage } from './service/language';
 
 export { AccountSettings } from './components/AccountSettings';
 export { DeleteAccountRow, SignOutRow } from './components/ExitRows';
+export { useAuthOptions } from './hooks/useAuthOptions';
 export { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 export { ConfirmAddressScreen } from './screens/ConfirmAddressScreen';
 export { NewPasswordScreen } from './screens/NewPasswordScreen';

@@ -7,6 +7,7 @@ import {
   SignOutRow,
 } from '~/modules/accounts';
 import { CommunitySettings, LeaveRow } from '~/modules/communities';
+import { PermissionBanner } from '~/modules/notifications';
 import { useSession } from '~/services';
 
 export function SettingsScreen(): ReactElement {
@@ -14,7 +15,9 @@ export function SettingsScreen(): ReactElement {
   const { active } = useSession();
   return (
     <ScrollScreen title={t('settings')} subtitle={active?.community.name}>
-      {active && <CommunitySettings />}
+      {active && (
+        <CommunitySettings notificationBanners={<PermissionBanner />} />
+      )}
       <AccountSettings />
       <SignOutRow />
       <Divider band />

@@ -1,0 +1,141 @@
+import type { Message } from '@doorstep/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CrashBoundary } from '~/common/ui';
+import { useGlance } from '../hooks/useGlance';
+import type { RowActions } from '../hooks/useRowActions';
+import { useScrollFollower } from '../hooks/useScrollFollower';
+import {
+  isFrom,
+  isOnLaterDay,
+  isSameRun,
+  keyOf,
+  type Entry,
+} from '../utils/entries';
+import { LatestButton } from './LatestButton';
+import { TimelineRow } from './TimelineRow';
+
+export interface TimelineHandle {
+  goToEnd(): void;
+}
+
+interface Props {
+  entries: readonly Entry[];
+  otherId: string;
+  otherName: string;
+  /** What the unread marker stands above. */
+  missed: readonly Message[];
+  unreadCount: number;
+  isBeingRead: boolean;
+  /** Tells of the other person's latest message that has been on screen. */
+  onSeen: (message: Message) => void;
+  /** Stands above the first row while there are earlier ones to load. */
+  earlier: ReactElement | null;
+  onNearStart: () => void;
+  actions: RowActions;
+  ref: Ref<TimelineHandle>;
+}
+
+const fromBottom = { startRenderingFromBottom: true };
+
+export function Timeline({
+  entries,
+  otherId,
+  otherName,
+  missed,
+  unreadCount,
+  isBeingRead,
+  onSeen,
+  earlier,
+  onNearStart,
+  actions,
+  ref,
+}: Props): ReactElement {
+  const list = useRef<FlashListRef<Entry>>(null);
+  const [firstMissed] = missed;
+  const indexOfMarker = (): number | undefined =>
+    firstMissed && entries.lastIndexOf(firstMissed);
+  const [openingIndex] = useState(indexOfMarker);
+
+  const glance = useGlance(() => {
+    if (!isBeingRead || !list.current) return;
+    const { endIndex } = list.current.computeVisibleIndices();
+    const seen = entries.findLast(
+      (entry, index): entry is Message =>
+        index <= endIndex && isFrom(entry, otherId),
+    );
+    if (seen) onSeen(seen);
+  });
+  useEffect(glance, [glance, entries, isBeingRead]);
+
+  const { isFollowing, handlers, goToEnd, stopAt } = useScrollFollower(
+    list,
+    openingIndex === undefined,
+    glance,
+  );
+  useImperativeHandle(ref, () => ({ goToEnd }), [goToEnd]);
+
+  // What was missed may load after the thread has opened, or come while the app was away.
+  const markerShown = useRef(firstMissed?.id);
+  const showMarker = useEffectEvent(() => {
+    const index = indexOfMarker();
+    if (index !== undefined && markerShown.current !== firstMissed?.id)
+      stopAt(index);
+    markerShown.current = firstMissed?.id;
+  });
+  useEffect(() => showMarker(), [firstMissed?.id]);
+
+  const keyExtractor = useCallback(
+    (entry: Entry) => keyOf(entry, otherId),
+    [otherId],
+  );
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        ref={list}
+        data={entries}
+        keyExtractor={keyExtractor}
+        renderItem={({ item, index }) => {
+          const [previous, next] = [entries[index - 1], entries[index + 1]];
+          return (
+            <CrashBoundary row resetOn={item}>
+              <TimelineRow
+                entry={item}
+                isMine={!isFrom(item, otherId)}
+                otherName={otherName}
+                startsDay={previous ? isOnLaterDay(item, previous) : !earlier}
+                missedCount={item === firstMissed ? missed.length : 0}
+                endsRun={!next || !isSameRun(item, next, otherId)}
+                actions={actions}
+              />
+            </CrashBoundary>
+          );
+        }}
+        initialScrollIndex={openingIndex}
+        maintainVisibleContentPosition={fromBottom}
+        ListHeaderComponent={earlier}
+        onStartReached={onNearStart}
+        onStartReachedThreshold={1.5}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        {...handlers}
+      />
+      {!isFollowing && (
+        <LatestButton unreadCount={unreadCount} onPress={goToEnd} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

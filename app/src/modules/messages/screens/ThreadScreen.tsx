@@ -1,0 +1,137 @@
+import { citableTypes } from '@doorstep/contract';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenParams, ScreenProps } from '~/common/routes';
+import {
+  Avatar,
+  IconButton,
+  OutboxNotice,
+  Screen,
+  Stack,
+  Text,
+  usePersonName,
+} from '~/common/ui';
+import { useIsBlocked } from '~/modules/directory';
+import { useQuietAbout } from '~/modules/notifications';
+import { useSession, useWatched } from '~/services';
+import { ReadOnlyNotice } from '../components/ReadOnlyNotice';
+import { ThreadComposer } from '../components/ThreadComposer';
+import { ThreadHistory } from '../components/ThreadHistory';
+import type { TimelineHandle } from '../components/Timeline';
+import { useCorrespondent } from '../hooks/useCorrespondent';
+import { useMessaging } from '../hooks/useMessaging';
+import { useThreadMenu } from '../hooks/useThreadMenu';
+import type { Citation } from '../utils/entries';
+
+function citationIn({
+  aboutType,
+  aboutId,
+  aboutText = '',
+}: ScreenParams['Thread']): Citation | null {
+  const type = citableTypes.find(citable => citable === aboutType);
+  return type && aboutId ? { type, id: aboutId, excerpt: aboutText } : null;
+}
+
+export function ThreadScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'Thread'>): ReactElement {
+  const { t } = useTranslation('messages');
+  const { communityId, userId } = params;
+  const peer = useMemo(() => ({ communityId, userId }), [communityId, userId]);
+  const messaging = useMessaging();
+  const thread = useWatched(
+    useMemo(() => messaging.watchThread(peer), [messaging, peer]),
+  );
+  const { conversation } = thread;
+  const other = useCorrespondent(peer, thread, params.name);
+  const name = usePersonName()(other);
+  const isBlocked = useIsBlocked(userId);
+  const isInActiveCommunity = useSession().active?.community.id === communityId;
+  const timeline = useRef<TimelineHandle>(null);
+  useQuietAbout(conversation?.id);
+
+  const readOnly =
+    conversation?.readOnly ?? (isBlocked ? 'person_blocked' : null);
+  const openProfile =
+    isInActiveCommunity && !other.deleted
+      ? () => navigation.navigate('Neighbour', { userId })
+      : null;
+  const showMenu = useThreadMenu({
+    other,
+    conversation,
+    isBlocked,
+    openProfile,
+  });
+  const citation = citationIn(params);
+
+  function dropCitation(): void {
+    if (citation)
+      navigation.setParams({
+        aboutType: undefined,
+        aboutId: undefined,
+        aboutText: undefined,
+      });
+  }
+
+  const footer = readOnly ? (
+    <ReadOnlyNotice
+      reason={readOnly}
+      other={other}
+      communityName={conversation?.communityName ?? ''}
+    />
+  ) : (
+    <ThreadComposer
+      peer={peer}
+      recipientName={other.displayName}
+      citation={citation}
+      onRemoveCitation={conversation?.lastMessageAt ? dropCitation : null}
+      onQueued={() => {
+        dropCitation();
+        timeline.current?.goToEnd();
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      title={name}
+      subtitle={isInActiveCommunity ? undefined : conversation?.communityName}
+      leading={
+        <Avatar
+          name={other.deleted ? null : name}
+          photoUrl={other.photoUrl}
+          size={36}
+        />
+      }
+      titleAction={
+        openProfile
+          ? { label: t('thread.profileOf', { name }), onPress: openProfile }
+          : undefined
+      }
+      actions={
+        !other.deleted && (
+          <IconButton
+            icon="more-vert"
+            label={t('thread.options')}
+            onPress={showMenu}
+          />
+        )
+      }
+      footer={footer}>
+      <ThreadHistory
+        ref={timeline}
+        peer={peer}
+        thread={thread}
+        otherName={name}
+        isInActiveCommunity={isInActiveCommunity}
+      />
+      {thread.refusedDeletions.slice(0, 1).map(item => (
+        <Stack key={item.clientId} padded gap="xs">
+          <Text variant="smallStrong">{t('message.notDeleted')}</Text>
+          <OutboxNotice item={item} />
+        </Stack>
+      ))}
+    </Screen>
+  );
+}
