@@ -5,6 +5,7 @@ import { communitiesSync } from '~/modules/communities';
 import { helpSync } from '~/modules/help';
 import { directorySync } from '~/modules/directory';
 import { messagesSync } from '~/modules/messages';
+import { infoSync } from '~/modules/info';
 import type { SyncModule } from '~/services';
 
 /** Each feature's outbox kinds, frame handlers and catch-up. */
@@ -16,4 +17,5 @@ export const syncModules: SyncModule[] = [
   helpSync,
   directorySync,
   messagesSync,
+  infoSync,
 ];

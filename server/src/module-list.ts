@@ -2,8 +2,10 @@ import { accountsModule } from './modules/accounts';
 import { alertsModule } from './modules/alerts';
 import { communitiesModule } from './modules/communities';
 import { directoryModule } from './modules/directory';
+import { editorModule } from './modules/editor';
 import { filesModule } from './modules/files';
 import { helpModule } from './modules/help';
+import { infoModule } from './modules/info';
 import { moderationModule } from './modules/moderation';
 import { notificationsModule } from './modules/notifications';
 import { servicesModule } from './modules/services';
@@ -21,7 +23,9 @@ export const modules: readonly Module[] = [
   directoryModule,
   servicesModule,
   helpModule,
+  infoModule,
   alertsModule,
   moderationModule,
+  editorModule,
   socketModule,
 ];

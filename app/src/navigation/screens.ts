@@ -5,6 +5,7 @@ import * as communities from '~/modules/communities';
 import * as settings from '~/modules/settings';
 
 // feed, info
+import { DocumentScreen, InfoFormScreen } from '~/modules/info';
 
 // help, services
 import { AskScreen, EditRequestScreen, RequestScreen } from '~/modules/help';
@@ -47,6 +48,8 @@ export const screens: {
   DeleteAccount: settings.DeleteAccountScreen,
 
   // feed, info
+  InfoForm: InfoFormScreen,
+  Document: DocumentScreen,
 
   // help, services
   HelpNew: AskScreen,

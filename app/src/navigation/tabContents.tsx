@@ -7,6 +7,7 @@ import { EmptyState } from '~/common/ui';
 import { HelpScreen, useHelpBadge } from '~/modules/help';
 
 // info
+import { InfoScreen } from '~/modules/info';
 
 // messages, notifications
 import { MessagesScreen, useUnreadHere } from '~/modules/messages';
@@ -24,7 +25,7 @@ export const tabContents: Record<keyof TabParams, ComponentType> = {
 
   Help: HelpScreen,
 
-  Info: pending('Info'),
+  Info: InfoScreen,
 
   Messages: MessagesScreen,
 };

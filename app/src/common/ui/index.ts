@@ -15,6 +15,7 @@ export {
 } from './forms/FormControls';
 export { SearchField } from './forms/SearchField';
 export { ToggleRow } from './forms/ToggleRow';
+export { useDraftForm } from './forms/useDraftForm';
 export {
   problemText,
   useSchemaForm,

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { errorStatus, limits } from '@doorstep/contract';
 import multipart from '@fastify/multipart';
 import Fastify, {
@@ -10,6 +11,7 @@ import type { Context } from '../context';
 import { Refusal, toRefusal } from '../refusal';
 import { chooseLanguage } from '../texts';
 import { addApi } from './api';
+import { addViewer } from './viewer';
 import { addWebApp, isScreenAddress, sendWebApp } from './web';
 
 const IDLE_TIMEOUT_MS = 120 * SECOND;
@@ -107,6 +109,9 @@ export async function createApp(
   });
   addApi(ctx, app);
   for (const module of ctx.modules) await module.mount?.(ctx, app);
-  if (webDir) await addWebApp(app, webDir, ctx.settings);
+  if (webDir) {
+    await addWebApp(app, webDir, ctx.settings);
+    await addViewer(app, join(webDir, '../viewer'));
+  }
   return app;
 }

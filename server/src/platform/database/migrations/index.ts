@@ -3,8 +3,11 @@ import { createAccounts } from './accounts';
 import { createAlerts } from './alerts';
 import { createCommunities } from './communities';
 import { createDirectory } from './directory';
+import { createEditor } from './editor';
+import { createFeed } from './feed';
 import { createFiles } from './files';
 import { createHelp } from './help';
+import { createInfo } from './info';
 import { createModeration } from './moderation';
 import { createNotifications } from './notifications';
 import { createPlatform } from './platform';
@@ -20,6 +23,9 @@ export const migrations: Record<string, Migration> = {
   directory: createDirectory,
   services: createServices,
   help: createHelp,
+  info: createInfo,
+  feed: createFeed,
+  editor: createEditor,
   alerts: createAlerts,
   moderation: createModeration,
 };

@@ -2,8 +2,11 @@ import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { CommunityTables } from './communities';
 import type { DirectoryTables } from './directory';
+import type { EditorTables } from './editor';
+import type { FeedTables } from './feed';
 import type { FileTables } from './files';
 import type { HelpTables } from './help';
+import type { InfoTables } from './info';
 import type { ModerationTables } from './moderation';
 import type { NotificationTables } from './notifications';
 import type { PlatformTables } from './platform';
@@ -18,4 +21,7 @@ export type Tables = PlatformTables &
   CommunityTables &
   NotificationTables &
   DirectoryTables &
+  InfoTables &
+  FeedTables &
+  EditorTables &
   FileTables;

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  FieldError,
+  IconButton,
+  ListRow,
+  errorText,
+  useToast,
+} from '~/common/ui';
+import { pickDocument, type LocalFile } from '~/services';
+
+interface Props {
+  name: string | null;
+  error?: string;
+  onChange: (file: LocalFile | null) => void;
+}
+
+export function FileField({ name, error, onChange }: Props): ReactElement {
+  const { t } = useTranslation('info');
+  const toast = useToast();
+
+  function pick(): void {
+    pickDocument().then(
+      choice => choice.status === 'picked' && onChange(choice.file),
+      (failure: unknown) => toast(errorText(failure), { tone: 'danger' }),
+    );
+  }
+
+  if (name) {
+    return (
+      <ListRow
+        icon="description"
+        title={name}
+        action={
+          <IconButton
+            icon="close"
+            label={t('form.removeFile')}
+            onPress={() => onChange(null)}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <ListRow icon="attach-file" title={t('form.attach')} onPress={pick}>
+      <FieldError message={error} />
+    </ListRow>
+  );
+}

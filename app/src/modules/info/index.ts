@@ -1,0 +1,5 @@
+export { useInfoEntries } from './hooks/useInfoEntries';
+export { DocumentScreen } from './screens/DocumentScreen';
+export { InfoFormScreen } from './screens/InfoFormScreen';
+export { InfoScreen } from './screens/InfoScreen';
+export { infoSync } from './service/infoSync';

@@ -1,0 +1,7 @@
+export interface EditorTables {
+  editorTokens: {
+    /** The hash of the token. */
+    id: string;
+    createdAt: number;
+  };
+}
