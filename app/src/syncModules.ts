@@ -5,6 +5,7 @@ import { communitiesSync } from '~/modules/communities';
 import { helpSync } from '~/modules/help';
 import { directorySync } from '~/modules/directory';
 import { messagesSync } from '~/modules/messages';
+import { feedSync } from '~/modules/feed';
 import { infoSync } from '~/modules/info';
 import type { SyncModule } from '~/services';
 
@@ -18,4 +19,5 @@ export const syncModules: SyncModule[] = [
   directorySync,
   messagesSync,
   infoSync,
+  feedSync,
 ];

@@ -48,6 +48,8 @@ export const limits = {
   heicPixels: 50_000_000,
   photoEdge: 2048,
   documentBytes: 100 * megabyte,
+  importBytes: 50 * megabyte,
+  importRows: 20_000,
 
   alertsPerHour: 3,
   alertWaitSeconds: (400 * day) / 1000,

@@ -3,6 +3,7 @@ import { alertsModule } from './modules/alerts';
 import { communitiesModule } from './modules/communities';
 import { directoryModule } from './modules/directory';
 import { editorModule } from './modules/editor';
+import { feedModule } from './modules/feed';
 import { filesModule } from './modules/files';
 import { helpModule } from './modules/help';
 import { infoModule } from './modules/info';
@@ -24,6 +25,7 @@ export const modules: readonly Module[] = [
   servicesModule,
   helpModule,
   infoModule,
+  feedModule,
   alertsModule,
   moderationModule,
   editorModule,

@@ -5,6 +5,7 @@ import * as communities from '~/modules/communities';
 import * as settings from '~/modules/settings';
 
 // feed, info
+import { FeedItemScreen, NewsFormScreen } from '~/modules/feed';
 import { DocumentScreen, InfoFormScreen } from '~/modules/info';
 
 // help, services
@@ -48,6 +49,8 @@ export const screens: {
   DeleteAccount: settings.DeleteAccountScreen,
 
   // feed, info
+  FeedItem: FeedItemScreen,
+  NewsForm: NewsFormScreen,
   InfoForm: InfoFormScreen,
   Document: DocumentScreen,
 

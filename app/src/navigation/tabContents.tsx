@@ -1,8 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TabParams } from '~/common/routes';
-import { EmptyState } from '~/common/ui';
 // feed
+import { FeedScreen } from '~/modules/feed';
 
 import { HelpScreen, useHelpBadge } from '~/modules/help';
 
@@ -12,16 +11,8 @@ import { InfoScreen } from '~/modules/info';
 // messages, notifications
 import { MessagesScreen, useUnreadHere } from '~/modules/messages';
 
-function pending(name: keyof TabParams): ComponentType {
-  return function Pending(): ReactElement {
-    return (
-      <EmptyState icon="inbox" title={useTranslation().t(`pending.${name}`)} />
-    );
-  };
-}
-
 export const tabContents: Record<keyof TabParams, ComponentType> = {
-  Feed: pending('Feed'),
+  Feed: FeedScreen,
 
   Help: HelpScreen,
 

@@ -5,12 +5,7 @@ import * as field from '../schema/fields';
 import { problem } from '../schema/problems';
 import * as out from '../schema/records';
 import { defineRoutes } from '../schema/route';
-import {
-  communityInput,
-  communityRecord,
-  inviteRecord,
-  memberRecord,
-} from './communities';
+import { communityInput, communityRecord } from './communities';
 import { eventStartInput, feedItemRecord, feedKinds, newsInput } from './feed';
 import { uploadRecord } from './files';
 import { serviceRecord } from './services';
@@ -108,7 +103,7 @@ export const editorRoutes = defineRoutes({
     path: '/editor/communities/:communityId/founder-codes',
     auth: 'editor',
     summary: 'Issue a single-use code that makes its redeemer a referent',
-    response: inviteRecord,
+    response: out.record({ founderCode: out.string }),
   },
   appointReferent: {
     method: 'POST',
@@ -116,7 +111,6 @@ export const editorRoutes = defineRoutes({
     auth: 'editor',
     summary: 'Make an active member a referent',
     body: field.input({ email: field.email() }),
-    response: memberRecord,
   },
   uploadAsEditor: {
     method: 'POST',
@@ -125,6 +119,13 @@ export const editorRoutes = defineRoutes({
     summary: 'Store a photo, to attach to an item',
     transfer: 'upload',
     response: uploadRecord,
+  },
+  getEditorFile: {
+    method: 'GET',
+    path: '/editor/files/:fileId',
+    auth: 'editor',
+    summary: 'A photo that an editor uploaded',
+    transfer: 'download',
   },
   listEditorItems: {
     method: 'GET',

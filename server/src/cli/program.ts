@@ -1,5 +1,5 @@
 // Each action loads its code when it runs, so that --help answers at once.
-import { Command } from 'commander';
+import { Argument, Command, Option } from 'commander';
 import { version } from '../platform/version';
 import { addDataOption, addListenOptions } from './options';
 
@@ -47,6 +47,39 @@ function addCommunityCommands(program: Command): void {
   ).action(async (id, options) => (await actions()).founderCode(id, options));
 }
 
+function addEditorCommands(program: Command): void {
+  const actions = (): Promise<typeof import('./editor')> => import('./editor');
+
+  addCommand(program, 'import', "add or update the editor's items or services")
+    .addArgument(
+      new Argument('<kind>', 'what the file holds').choices([
+        'feed',
+        'services',
+      ]),
+    )
+    .argument('<file>', 'a CSV file, or a .json one')
+    .option('--dry-run', 'check the file, and write nothing')
+    .addOption(
+      new Option('--date-order <order>', 'how to read 03/04/2027').choices([
+        'dmy',
+        'mdy',
+      ]),
+    )
+    .option('--encoding <name>', "the file's encoding", 'utf-8')
+    .option('--json', 'print the rows as they were understood')
+    .action(async (kind, file, options) =>
+      (await actions()).importRecords(kind, file, options),
+    );
+
+  addCommand(
+    program,
+    'editor-token',
+    "print a new token for the editor's routes",
+  )
+    .option('--revoke-others', 'make every earlier token stop working')
+    .action(async options => (await actions()).editorToken(options));
+}
+
 export function createProgram(): Command {
   const program = new Command('doorstep')
     .description('A private network for people who share a building')
@@ -69,6 +102,7 @@ export function createProgram(): Command {
   ).action(async options => (await import('./demo')).demo(options));
 
   addCommunityCommands(program);
+  addEditorCommands(program);
 
   addCommand(
     program,

@@ -1,6 +1,12 @@
 import type { Module } from '../../platform/module';
+import { routes } from './routes';
+import { addSamples } from './samples';
 import { authenticateEditor } from './tokens';
 
 export { issueEditorToken } from './tokens';
 
-export const editorModule: Module = { authenticateEditor };
+/** Loaded on demand: a running server never reads a spreadsheet. */
+export const loadImporter = (): Promise<typeof import('./import/importFile')> =>
+  import('./import/importFile');
+
+export const editorModule: Module = { routes, authenticateEditor, addSamples };

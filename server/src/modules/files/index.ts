@@ -13,6 +13,7 @@ export {
   shareFile,
 } from './attachments';
 export { downloadFile } from './downloads';
+export { storeSample } from './samples';
 export { storeUpload } from './uploads';
 export { fileIdOf } from './urls';
 

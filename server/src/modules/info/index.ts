@@ -2,6 +2,7 @@ import type { Module } from '../../platform/module';
 import { canReadEntry } from './access';
 import { accessCodes, findByClientId, lastWrittenBy } from './queries';
 import { routes } from './routes';
+import { addSamples } from './samples';
 
 export const infoModule: Module = {
   routes,
@@ -12,4 +13,5 @@ export const infoModule: Module = {
   exportUser: async ({ db }, userId) => ({
     infoEntries: await lastWrittenBy(db, userId),
   }),
+  addSamples,
 };

@@ -1,0 +1,35 @@
+import type { FeedItem } from '@doorstep/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, IconButton } from '~/common/ui';
+import { useItemActions } from '../hooks/useItemActions';
+import { useUnsentChange } from '../hooks/useUnsentChange';
+import { ChangeNotice } from './ChangeNotice';
+import { ItemAuthor } from './ItemAuthor';
+import { ItemContent } from './ItemContent';
+
+export function NewsCard({ item }: { item: FeedItem }): ReactElement {
+  const { t } = useTranslation('feed');
+  const navigation = useNavigation();
+  const { openMenu } = useItemActions(item);
+  const change = useUnsentChange(item.id);
+  return (
+    <Card
+      author={<ItemAuthor item={item} />}
+      action={
+        openMenu && (
+          <IconButton
+            icon="more-horiz"
+            color="muted"
+            label={t('options', { title: item.title })}
+            onPress={openMenu}
+          />
+        )
+      }
+      footer={change && <ChangeNotice itemId={item.id} {...change} />}
+      onPress={() => navigation.navigate('FeedItem', { itemId: item.id })}>
+      <ItemContent item={item} />
+    </Card>
+  );
+}

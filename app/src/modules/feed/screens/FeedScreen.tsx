@@ -1,0 +1,81 @@
+import { feedFilters, type FeedFilter } from '@doorstep/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Chips,
+  Divider,
+  EmptyState,
+  FloatingButton,
+  List,
+  usePageItems,
+} from '~/common/ui';
+import { ActiveAlertBanner, RaiseAlertButton } from '~/modules/alerts';
+import { RequestCard } from '~/modules/help';
+import { useActiveCommunity } from '~/services';
+import { NewsCard } from '../components/NewsCard';
+import { UnsentNews } from '../components/UnsentNews';
+import { useFeed } from '../hooks/useFeed';
+
+export function FeedScreen(): ReactElement {
+  const { t } = useTranslation('feed');
+  const navigation = useNavigation();
+  const { community, membership } = useActiveCommunity();
+  const isReferent = membership.role === 'referent';
+  const [filter, setFilter] = useState<FeedFilter>('all');
+  const query = useFeed(community.id, filter);
+  const items = usePageItems(query);
+  const reader = isReferent ? 'referent' : 'member';
+
+  function write(): void {
+    setFilter('all');
+    navigation.navigate('NewsForm');
+  }
+
+  return (
+    <>
+      <List
+        key={community.id}
+        query={query}
+        items={items}
+        keyExtractor={item => item.id}
+        getItemType={item => (item.request ? 'help' : 'news')}
+        renderItem={item =>
+          item.request ? (
+            <RequestCard request={item.request} />
+          ) : (
+            <NewsCard item={item} />
+          )
+        }
+        underFloatingButton={isReferent}
+        header={
+          <>
+            <ActiveAlertBanner />
+            <RaiseAlertButton />
+            <Chips
+              label={t('filter')}
+              options={feedFilters.map(value => ({
+                value,
+                label: t(`filters.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+            <Divider band />
+            <UnsentNews communityId={community.id} listed={items} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="newspaper"
+            title={t('empty')}
+            message={t(`emptyHint.${filter === 'all' ? reader : 'filtered'}`)}
+          />
+        }
+      />
+      {isReferent && (
+        <FloatingButton icon="add" label={t('post')} onPress={write} />
+      )}
+    </>
+  );
+}
