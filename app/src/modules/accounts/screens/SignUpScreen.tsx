@@ -1,4 +1,4 @@
-import { routes } from '@doorstep/contract';
+import { routes, type RouteResponse } from '@doorstep/contract';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,14 @@ import { MailSent } from '../components/MailSent';
 import { useAuthOptions } from '../hooks/useAuthOptions';
 import { useTypedAddress } from '../hooks/useTypedAddress';
 
+/** The demo's mail goes to a terminal, so it takes an address on trust. */
+function provesAddress({
+  mail,
+  demo,
+}: RouteResponse<'getAuthOptions'>): boolean {
+  return mail && !demo;
+}
+
 export function SignUpScreen({
   navigation,
 }: ScreenProps<'SignUp'>): ReactElement {
@@ -41,11 +49,13 @@ export function SignUpScreen({
     api.call('requestLink', { body: { email: address, purpose: 'sign_up' } });
 
   const submit = form.submitWith(async body => {
-    const { mail } = options ?? (await api.call('getAuthOptions'));
-    if (mail && !awaitingCode) {
+    const needsCode = provesAddress(
+      options ?? (await api.call('getAuthOptions')),
+    );
+    if (needsCode && !awaitingCode) {
       await sendCode();
       setSentTo(address);
-    } else if (mail && !body.code) {
+    } else if (needsCode && !body.code) {
       form.setError(
         'code',
         { message: problemText({ key: 'required' }) },
@@ -78,7 +88,11 @@ export function SignUpScreen({
       )}
       <FormSubmit
         form={form}
-        label={t(options?.mail && !awaitingCode ? 'continue' : 'signUp.action')}
+        label={t(
+          options && provesAddress(options) && !awaitingCode
+            ? 'continue'
+            : 'signUp.action',
+        )}
         onPress={submit}>
         {options?.mail && !awaitingCode && (
           <Button

@@ -1,0 +1,40 @@
+import { places } from '../app/src/navigation/places';
+import { expect, test } from './support';
+import { axeFaults, layoutFaults } from './tour/faults';
+import { stops } from './tour/stops';
+import {
+  arrive,
+  pathOf,
+  sampleBuilding,
+  setTextSize,
+  settle,
+} from './tour/visit';
+
+test.use({ serverOptions: { mail: true } });
+
+test('the tour stops at every screen', () => {
+  const missed = Object.values(places).filter(({ path }) => {
+    const pattern = new RegExp(`^/${path.replace(/:\w+/g, '[^/]+')}(\\?|$)`);
+    return path !== '' && !stops.some(stop => pattern.test(stop.path));
+  });
+  expect(missed).toEqual([]);
+});
+
+for (const stop of stops) {
+  test(`${stop.name} passes axe in light and dark, and fits 320 points at 200% text`, async ({
+    server,
+    open,
+  }) => {
+    const { viewers, landmarks } = await sampleBuilding(server);
+    const page = await open(viewers[stop.viewer], pathOf(stop, landmarks));
+    await arrive(page, stop);
+    const faults = [...(await axeFaults(page)), ...(await layoutFaults(page))];
+
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await page.setViewportSize({ width: 320, height: 568 });
+    await setTextSize(page, 200);
+    await settle(page);
+    faults.push(...(await axeFaults(page)), ...(await layoutFaults(page)));
+    expect([...new Set(faults)]).toEqual([]);
+  });
+}

@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+
+import journeys from '../../playwright.config';
+
+export default defineConfig(journeys, {
+  testDir: '.',
+  testMatch: 'screenshots.ts',
+});

@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+
+import { press, type } from '../support/accounts';
+
+export type Viewer = 'visitor' | 'newcomer' | 'member' | 'referent';
+
+/** Records of the sample building that the paths name. */
+export interface Landmarks {
+  communityId: string;
+  code: string;
+  neighbourId: string;
+  requestId: string;
+  ownRequestId: string;
+  itemId: string;
+  documentId: string;
+  alertId: string;
+}
+
+export interface Stop {
+  name: string;
+  viewer: Viewer;
+  /** `:name` is filled from the landmarks. */
+  path: string;
+  /** Brings the screen into the state to look at. */
+  act?: (page: Page) => Promise<unknown>;
+  /** Lists are also shown empty, failing and offline. */
+  isList?: boolean;
+}
+
+function stopsOf(
+  viewer: Viewer,
+  stops: Record<string, string | Omit<Stop, 'name' | 'viewer'>>,
+): Stop[] {
+  return Object.entries(stops).map(([name, stop]) => ({
+    name,
+    viewer,
+    ...(typeof stop === 'string' ? { path: stop } : stop),
+  }));
+}
+
+const list = (path: string) => ({ path, isList: true });
+const pressing = (path: string, name: string | RegExp) => ({
+  path,
+  act: (page: Page) => press(page, name),
+});
+
+async function askForCode(page: Page) {
+  await type(page, 'E-mail', 'ana@example.org');
+  await press(page, 'Send the link');
+  await page.getByText('Check your e-mail').waitFor();
+}
+
+/** Every screen of the app, and the states worth seeing. */
+export const stops: Stop[] = [
+  ...stopsOf('visitor', {
+    welcome: '/welcome',
+    'sign-in': '/sign-in',
+    'sign-in-errors': pressing('/sign-in', 'Sign in'),
+    'sign-up': '/sign-up',
+    'request-link': '/request-link',
+    'mailed-code': { path: '/request-link', act: askForCode },
+    link: '/link?token=sample',
+    'new-password': '/password?token=sample',
+    unsubscribe: '/unsubscribe?token=sample',
+  }),
+  ...stopsOf('newcomer', {
+    join: '/join',
+    'join-profile': '/join?code=:code',
+    'past-threads': '/messages/past',
+    'confirm-address': '/confirm',
+  }),
+  ...stopsOf('member', {
+    feed: list('/feed'),
+    'feed-item': '/feed/:itemId',
+    picker: pressing('/feed', /^Switch community/),
+    help: list('/help'),
+    'help-ask': '/help/new',
+    'help-request': '/help/:requestId',
+    'help-own-request': '/help/:ownRequestId',
+    'help-edit': '/help/:ownRequestId/edit',
+    services: list('/services'),
+    info: list('/info'),
+    document: '/info/documents/:documentId',
+    messages: list('/messages'),
+    thread: '/messages/:communityId/:neighbourId',
+    directory: list('/directory'),
+    neighbour: '/directory/:neighbourId',
+    alerts: list('/alerts'),
+    'alert-raise': '/alerts/new',
+    alert: '/alerts/:alertId',
+    report: '/report/help/:requestId',
+    settings: '/settings',
+    'sign-out': pressing('/settings', /^Sign out/),
+    profile: '/settings/profile',
+    password: '/settings/password',
+    skills: '/settings/skills',
+    blocked: '/settings/blocked',
+  }),
+  ...stopsOf('referent', {
+    'referent-feed': '/feed',
+    'news-form': '/feed/write',
+    'referent-info': list('/info'),
+    'info-form': '/info/edit',
+    'referent-alert': '/alerts/:alertId',
+    admin: '/admin',
+    'admin-codes': list('/admin/codes'),
+    'admin-members': list('/admin/members'),
+    'admin-reports': list('/admin/reports'),
+    handover: '/settings/handover/:communityId',
+    'delete-account': '/settings/delete-account',
+  }),
+];

@@ -1,0 +1,101 @@
+import { expect, type Page } from '@playwright/test';
+
+import { addSampleBuilding } from '../../server/src/cli/sample';
+import { startSession } from '../../server/src/modules/accounts';
+import { TestPerson, type TestServer } from '../support';
+import type { Landmarks, Stop, Viewer } from './stops';
+
+export interface Building {
+  viewers: Record<Viewer, TestPerson | null>;
+  landmarks: Partial<Landmarks>;
+}
+
+/** The demo's sample building, and someone of each kind to look at it. */
+export async function sampleBuilding(server: TestServer): Promise<Building> {
+  const { ctx } = server;
+  const { communityId, referentId, memberIds } = await addSampleBuilding(ctx);
+  const signIn = async (id: string) =>
+    new TestPerson(
+      server.url,
+      await ctx.transaction(tx => startSession(ctx, tx, id)),
+      id,
+      '',
+      '',
+    );
+  const member = await signIn(memberIds[0]);
+  const referent = await signIn(referentId);
+  const params = { communityId };
+
+  const body = {
+    clientId: crypto.randomUUID(),
+    type: 'service',
+    title: 'Could someone take in a parcel on Thursday?',
+  } as const;
+  const own = await member.call('createHelp', { params, body });
+  const requests = (await member.call('listHelp', { params })).items;
+  const entries = (await member.call('listInfo', { params })).items;
+  return {
+    viewers: {
+      visitor: null,
+      newcomer: await server.createPerson('', { emailConfirmed: false }),
+      member,
+      referent,
+    },
+    landmarks: {
+      communityId,
+      code: (await referent.call('createInvite', { params, body: {} })).code,
+      neighbourId: memberIds[1],
+      requestId: requests.find(each => each.replyCount > 0)?.id,
+      ownRequestId: own.id,
+      itemId: (
+        await member.call('listFeed', { params, query: { filter: 'events' } })
+      ).items[0]?.id,
+      documentId: entries.find(entry => entry.fileUrl)?.id,
+      alertId: (await member.call('listAlerts', { params })).items[0]?.id,
+    },
+  };
+}
+
+export function pathOf(
+  { path }: Stop,
+  landmarks: Building['landmarks'],
+): string {
+  return path.replace(/:(\w+)/g, (_match, name: keyof Landmarks) => {
+    if (!landmarks[name]) throw new Error(`The sample building has no ${name}`);
+    return landmarks[name];
+  });
+}
+
+/** Waits until nothing is loading and nothing moves. */
+export async function settle(page: Page): Promise<void> {
+  await page.locator('h1').filter({ visible: true }).first().waitFor();
+  await expect(
+    page.locator('[role=progressbar]').filter({ visible: true }),
+  ).toHaveCount(0);
+  await page.evaluate(() => document.fonts.ready);
+  let before = '';
+  await expect
+    .poll(
+      async () => {
+        const now = await page.locator('body').innerHTML();
+        return before === (before = now);
+      },
+      { intervals: [150] },
+    )
+    .toBe(true);
+}
+
+export async function arrive(page: Page, stop: Stop): Promise<void> {
+  await settle(page);
+  if (!stop.act) return;
+  await stop.act(page);
+  await settle(page);
+}
+
+/** As a browser's own text size setting does. */
+export async function setTextSize(page: Page, percent: number): Promise<void> {
+  await page.evaluate(
+    size => (document.documentElement.style.fontSize = size),
+    `${percent}%`,
+  );
+}
