@@ -8,6 +8,7 @@ import { filesModule } from './modules/files';
 import { helpModule } from './modules/help';
 import { infoModule } from './modules/info';
 import { moderationModule } from './modules/moderation';
+import { messagesModule } from './modules/messages';
 import { notificationsModule } from './modules/notifications';
 import { servicesModule } from './modules/services';
 import { socketModule } from './modules/socket';
@@ -27,6 +28,7 @@ export const modules: readonly Module[] = [
   infoModule,
   feedModule,
   alertsModule,
+  messagesModule,
   moderationModule,
   editorModule,
   socketModule,

@@ -66,6 +66,8 @@ export const conversationRecord = out.record({
   readUpTo: out.timeOrNull,
   muted: out.boolean,
   readOnly: out.oneOf(readOnlyReasons).nullable(),
+  /** Rises as the count, mark, mute or last message changes: the higher copy wins. */
+  revision: out.integer,
 });
 export type Conversation = InferType<typeof conversationRecord>;
 
@@ -73,6 +75,7 @@ const unreadCountRecord = out.record({
   conversationId: out.string,
   communityId: out.string,
   count: out.integer,
+  revision: out.integer,
 });
 export type UnreadCount = InferType<typeof unreadCountRecord>;
 

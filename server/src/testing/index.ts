@@ -1,4 +1,5 @@
 export { DAY, HOUR, MINUTE, SECOND } from '../platform/clock';
+export { TestChat } from './chat';
 export { CallFailure, type Refused, TestClient, uploadForm } from './client';
 export { createTestDatabase, postgresUrl } from './database';
 export { type CaughtMail, Mailbox } from './mailbox';

@@ -29,7 +29,8 @@ export type Happening = Subject & {
 
 export interface Setting {
   language: Language;
-  communityName: string;
+  /** A message's notification does without. */
+  communityName?: string;
   mask: CodeMask;
 }
 
@@ -38,7 +39,7 @@ const messageBodies: Partial<Record<Language, string>> = {};
 
 function wordsFor(
   subject: Subject,
-  { language, communityName: community, mask }: Setting,
+  { language, communityName: community = '', mask }: Setting,
 ): [title: string, body: string] {
   switch (subject.kind) {
     case 'message':

@@ -2,6 +2,7 @@ import { languages } from '@doorstep/contract';
 import type { Context } from '../../platform/context';
 import { toRefusal } from '../../platform/refusal';
 import { authenticate } from '../accounts';
+import { queueSend } from '../messages';
 import type { Connection } from './connection';
 import { hubOf } from './hub';
 
@@ -84,5 +85,7 @@ export function receiveFrame(
   if (!frame) return connection.close('misbehaving');
   if (!connection.session) return receiveHello(ctx, connection, frame);
   if (frame.type === 'ping') return receivePing(connection);
-  connection.close('misbehaving');
+  if (frame.type !== 'send') return connection.close('misbehaving');
+  const { userId } = connection.session;
+  track(connection, queueSend(ctx, userId, connection, frame));
 }

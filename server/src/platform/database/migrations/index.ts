@@ -9,6 +9,7 @@ import { createFiles } from './files';
 import { createHelp } from './help';
 import { createInfo } from './info';
 import { createModeration } from './moderation';
+import { createMessages } from './messages';
 import { createNotifications } from './notifications';
 import { createPlatform } from './platform';
 import { createServices } from './services';
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   editor: createEditor,
   alerts: createAlerts,
   moderation: createModeration,
+  messages: createMessages,
 };

@@ -8,6 +8,7 @@ import type { FileTables } from './files';
 import type { HelpTables } from './help';
 import type { InfoTables } from './info';
 import type { ModerationTables } from './moderation';
+import type { MessageTables } from './messages';
 import type { NotificationTables } from './notifications';
 import type { PlatformTables } from './platform';
 import type { ServiceTables } from './services';
@@ -24,4 +25,5 @@ export type Tables = PlatformTables &
   InfoTables &
   FeedTables &
   EditorTables &
+  MessageTables &
   FileTables;
