@@ -1,8 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { modules } from './module-list';
+import { relayFromCommands } from './platform/bus/sqlite-relay';
 import { SECOND } from './platform/clock';
 import type { Context } from './platform/context';
+import { lockFolder } from './platform/database/folder-lock';
 import { codeOf, HostError, reasonOf } from './platform/host-error';
 import { createApp } from './platform/http/app';
 import { startJobs } from './platform/jobs';
@@ -10,6 +12,7 @@ import {
   closeContext,
   type ContextOptions,
   openContext,
+  prepareFolder,
 } from './platform/open';
 
 export interface ServerOptions extends ContextOptions {
@@ -18,7 +21,7 @@ export interface ServerOptions extends ContextOptions {
   port: number;
   /** The folder of the web build. */
   webDir: string | null;
-  /** False leaves the timed jobs to the caller. */
+  /** False runs nothing by itself: timed jobs are left to the caller. */
   timers?: boolean;
 }
 
@@ -62,20 +65,31 @@ async function drain(app: FastifyInstance): Promise<void> {
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
-  const ctx = await openContext(modules, options);
+  const { dataDir, databaseUrl } = options.settings;
+  await prepareFolder(dataDir);
+  // Two servers on one SQLite folder would miss each other's events.
+  const unlock = databaseUrl ? null : lockFolder(dataDir);
+  const ctx = await openContext(modules, options).catch((error: unknown) => {
+    unlock?.();
+    throw error;
+  });
   let app: FastifyInstance | undefined;
   let stopJobs: (() => Promise<void>) | undefined;
 
   async function stop(): Promise<void> {
     await Promise.all([app && drain(app), stopJobs?.()]);
     await closeContext(ctx);
+    unlock?.();
   }
 
   try {
     app = await createApp(ctx, options.webDir);
     const url = await listen(app, options);
     ctx.publicUrl ||= url;
-    if (options.timers !== false) stopJobs = startJobs(ctx);
+    if (options.timers !== false) {
+      stopJobs = startJobs(ctx);
+      ctx.bus.relay ??= relayFromCommands(ctx);
+    }
     return { ctx, url, stop };
   } catch (error) {
     await stop();

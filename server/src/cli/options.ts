@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Command, InvalidArgumentError } from 'commander';
+import { relayToServer } from '../platform/bus/sqlite-relay';
 import type { Context } from '../platform/context';
 import { HostError } from '../platform/host-error';
 import { readSettings, type Settings, SQLITE_FILE } from '../platform/settings';
@@ -51,6 +52,7 @@ export async function withContext<Result>(
   const { modules } = await import('../module-list');
   const { closeContext, openContext } = await import('../platform/open');
   const ctx = await openContext(modules, { settings: settingsFor(options) });
+  ctx.bus.relay ??= relayToServer(ctx.db);
   try {
     return await work(ctx);
   } finally {

@@ -106,6 +106,22 @@ export function createProgram(): Command {
 
   addCommand(
     program,
+    'backup <file>',
+    'write the database and the files to one archive; the server may be running',
+  ).action(async (file, options) =>
+    (await import('./backups')).backup(file, options),
+  );
+
+  addCommand(
+    program,
+    'restore <file>',
+    'fill an empty folder or database from an archive',
+  ).action(async (file, options) =>
+    (await import('./backups')).restore(file, options),
+  );
+
+  addCommand(
+    program,
     'recovery-link <email>',
     'print a link with which someone sets a new password',
   ).action(async (email, options) =>

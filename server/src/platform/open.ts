@@ -1,5 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { Bus } from './bus/bus';
+import { PostgresRelay } from './bus/postgres-relay';
 import { type Clock, systemClock } from './clock';
 import type { Context } from './context';
 import { createTransact, type Db, openDatabase } from './database/database';
@@ -47,14 +48,15 @@ export async function openStore(settings: Settings): Promise<FileStore> {
   return folderStore(settings.filesDir);
 }
 
-async function openMigrated({
-  settings,
-  onQuery,
-}: ContextOptions): Promise<Db> {
+/** Opens the database and runs `first` on it, with errors that a host can read. */
+export async function openChecked(
+  { settings, onQuery }: ContextOptions,
+  first: (db: Db, isPostgres: boolean) => Promise<unknown>,
+): Promise<Db> {
   let db: Db | undefined;
   try {
     db = openDatabase(settings, onQuery);
-    await migrate(db, settings.databaseUrl !== null);
+    await first(db, settings.databaseUrl !== null);
     return db;
   } catch (error) {
     await db?.destroy();
@@ -77,27 +79,40 @@ export async function openContext(
   await prepareFolder(scratchFolder(settings));
   await clearScratch(settings);
   const store = await openStore(settings);
-  const db = await openMigrated(options);
+  const db = await openChecked(options, migrate);
   const transport = settings.smtpUrl
     ? smtpTransport(settings.smtpUrl, settings.mailFrom)
     : options.mailTransport;
-  return {
+  const bus = new Bus(log);
+  const ctx: Context = {
     settings,
     isDemo,
     clock,
     log,
     db,
     transaction: createTransact(db, log),
-    bus: new Bus(log),
+    bus,
     mail: new MailQueue(db, clock, log, transport ?? null),
     store,
     publicUrl: settings.publicUrl ?? '',
     modules,
   };
+  if (settings.databaseUrl) {
+    const relay = new PostgresRelay(settings.databaseUrl, bus, log);
+    bus.relay = relay;
+    await relay.start().catch(async (error: unknown) => {
+      await closeContext(ctx);
+      throw error;
+    });
+  }
+  return ctx;
 }
 
 export async function closeContext(ctx: Context): Promise<void> {
   await ctx.mail.stop();
-  await ctx.bus.relay?.close();
-  await ctx.db.destroy();
+  try {
+    await ctx.bus.relay?.close();
+  } finally {
+    await ctx.db.destroy();
+  }
 }

@@ -15,7 +15,7 @@ export {
 export { downloadFile } from './downloads';
 export { storeSample } from './samples';
 export { storeUpload } from './uploads';
-export { fileIdOf } from './urls';
+export { fileIdOf, thumbnailKey } from './urls';
 
 export const filesModule: Module = {
   routes: {

@@ -18,7 +18,13 @@ async function move(from: string, to: string): Promise<void> {
   } catch (error) {
     // A shared folder is on another device than the server's own.
     if (codeOf(error) !== 'EXDEV') throw error;
-    await copyFile(from, to);
+    const partial = `${to}.partial`;
+    try {
+      await copyFile(from, partial);
+      await rename(partial, to);
+    } finally {
+      await rm(partial, { force: true });
+    }
     await rm(from);
   }
 }
