@@ -1,6 +1,6 @@
 import type { ServerFrame } from '@doorstep/contract';
 import { QueryArchive } from './cache/QueryArchive';
-import { refreshQueries } from './cache/queryClient';
+import { refreshQueries, retryFailedQueries } from './cache/queryClient';
 import type { AccountStorage } from './device/types';
 import { Drafts } from './drafts/Drafts';
 import { Outbox } from './outbox/Outbox';
@@ -20,6 +20,7 @@ export class Account {
 
   private readonly archive: QueryArchive;
   private readonly profileRefresh: Chore;
+  private readonly queryRetry: Chore;
   /** Separate, so that one that keeps failing holds up no other. */
   private readonly catchUps: Chore[];
   private stopWatching: Cancel[] = [];
@@ -56,6 +57,10 @@ export class Account {
     this.profileRefresh = new Chore(device, async () => {
       await session.refresh();
       await services.push.resync();
+    });
+    // Without a socket, its return brings the next attempt.
+    this.queryRetry = new Chore(device, async () => {
+      if (services.socket.isReady.get()) await retryFailedQueries(queryClient);
     });
     this.catchUps = modules.map(
       module => new Chore(device, async () => module.resync?.(services)),
@@ -99,7 +104,9 @@ export class Account {
   stop(): void {
     const { device, socket, outbox, queryClient } = this.services;
     this.stopWatching.forEach(stop => stop());
-    [this.profileRefresh, ...this.catchUps].forEach(chore => chore.stop());
+    [this.profileRefresh, this.queryRetry, ...this.catchUps].forEach(chore =>
+      chore.stop(),
+    );
     outbox.stop();
     socket.stop();
     this.modules.forEach(module => module.stop?.(this.services));
@@ -115,7 +122,9 @@ export class Account {
 
   private resync(): void {
     [...this.catchUps, this.profileRefresh].forEach(chore => chore.request());
-    void refreshQueries(this.services.queryClient);
+    void refreshQueries(this.services.queryClient).then(
+      this.queryRetry.request,
+    );
   }
 
   private onFrame(frame: ServerFrame): void {

@@ -1,4 +1,5 @@
 import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { ApiError } from '../api/ApiError';
 
 const refetchesAhead = new WeakSet<Query>();
 
@@ -21,6 +22,24 @@ function refetchAfterCurrentFetch(client: QueryClient, query: Query): void {
   });
 }
 
+/**
+ * To TanStack Query, `setQueryData` is as good as a fetch. But one frame does
+ * not make an outdated list current, and a fetch in flight would undo it.
+ */
+function keepChangesHonest(client: QueryClient): void {
+  const outdated = new WeakSet<Query>();
+  client.getQueryCache().subscribe(event => {
+    if (event.type !== 'updated') return;
+    const query: Query = event.query;
+    if (event.action.type === 'invalidate') outdated.add(query);
+    if (event.action.type !== 'success') return;
+    if (!event.action.manual) return void outdated.delete(query);
+    if (outdated.has(query)) query.invalidate();
+    if (query.state.fetchStatus === 'fetching')
+      refetchAfterCurrentFetch(client, query);
+  });
+}
+
 export function createQueryClient(): QueryClient {
   const client = new QueryClient({
     defaultOptions: {
@@ -36,16 +55,7 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  client.getQueryCache().subscribe(event => {
-    if (
-      event.type === 'updated' &&
-      event.action.type === 'success' &&
-      event.action.manual &&
-      event.query.state.fetchStatus === 'fetching'
-    ) {
-      refetchAfterCurrentFetch(client, event.query);
-    }
-  });
+  keepChangesHonest(client);
   return client;
 }
 
@@ -59,4 +69,16 @@ export async function refreshQueries(
     .findAll({ queryKey, fetchStatus: 'fetching' })
     .forEach(query => refetchAfterCurrentFetch(client, query));
   await client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
+/** Refetches what is on screen and failed for a passing reason. Throws if any fails again. */
+export function retryFailedQueries(client: QueryClient): Promise<void> {
+  return client.refetchQueries(
+    {
+      type: 'active',
+      predicate: ({ state }) =>
+        state.error instanceof ApiError && state.error.passing,
+    },
+    { cancelRefetch: false, throwOnError: true },
+  );
 }
