@@ -7,6 +7,7 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'contract', root: 'contract' } },
       { extends: true, test: { name: 'server', root: 'server' } },
+      { extends: true, test: { name: 'checks', root: 'scripts/checks' } },
     ],
   },
 });
