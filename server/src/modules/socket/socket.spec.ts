@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { closeCodes } from '@doorstep/contract';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer, TestSocket } from '../../testing';
+import { startSession } from '../accounts';
 import { hubOf, MOST_SOCKETS_EACH } from './hub';
 
 let server: TestServer;
@@ -57,6 +58,19 @@ describe('the socket', () => {
       expect(await socket.closed).toBe(closeCodes.misbehaving);
     },
   );
+
+  it("closes at sign-out, and leaves the person's other session alone", async () => {
+    const ana = await server.createPerson();
+    const { ctx } = server;
+    const token = await ctx.transaction(tx => startSession(ctx, tx, ana.id));
+    const [phone, tablet] = [
+      await ana.connect(),
+      await server.client(token).connect(),
+    ];
+    await ana.call('signOut');
+    expect(await phone.closed).toBe(closeCodes.unauthenticated);
+    await tablet.settle();
+  });
 
   it('closes on a frame of an unknown type', async () => {
     const socket = await (await server.createPerson()).connect();
