@@ -6,17 +6,15 @@ export { refreshQueries } from './cache/queryClient';
 export { communityKey, unsaved } from './cache/queryKeys';
 export { createServices, type AppServices } from './createServices';
 export type { Device, LocalFile, Shelf } from './device/types';
-export {
-  defineOutboxKind,
-  type Delivery,
-  type OutboxItem,
-  type OutboxKind,
-  type Outcome,
-  type Reason,
-} from './outbox/types';
+export type { Delivery, OutboxItem, Outcome, Reason } from './outbox/types';
 export type { PushGateway } from './push/PushGateway';
 export type { SessionState } from './session/Session';
-export type { Services, SyncModule } from './types';
+export {
+  defineOutboxKind,
+  type OutboxKind,
+  type Services,
+  type SyncModule,
+} from './types';
 export { Chore } from './util/Chore';
 export { Observable, type Cancel, type Watchable } from './util/Observable';
 export { derive, sameOrNext } from './util/derive';

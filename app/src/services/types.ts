@@ -5,7 +5,7 @@ import type { ServerClock } from './api/ServerClock';
 import type { AccountStorage, Device } from './device/types';
 import type { Drafts } from './drafts/Drafts';
 import type { Outbox } from './outbox/Outbox';
-import type { OutboxKind } from './outbox/types';
+import type { Kind } from './outbox/types';
 import type { LocalPushGateway } from './push/LocalPushGateway';
 import type { Session } from './session/Session';
 import type { LiveSocket } from './socket/LiveSocket';
@@ -25,11 +25,23 @@ export interface Services extends SharedServices {
   userId: string;
   storage: AccountStorage;
   socket: LiveSocket;
-  outbox: Outbox;
+  outbox: Outbox<Services>;
   drafts: Drafts;
   push: LocalPushGateway;
   /** Catches up on everything over HTTP, retrying until it has. */
   resync: () => void;
+}
+
+export type OutboxKind<Payload, Result = unknown> = Kind<
+  Services,
+  Payload,
+  Result
+>;
+
+export function defineOutboxKind<Payload, Result = unknown>(
+  kind: OutboxKind<Payload, Result>,
+): OutboxKind<Payload, Result> {
+  return kind;
 }
 
 export type FrameHandlers = {

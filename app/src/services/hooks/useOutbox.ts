@@ -1,6 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import type { OutboxItem, OutboxKind } from '../outbox/types';
+import type { OutboxItem } from '../outbox/types';
 import { useServices } from '../ServicesProvider';
+import type { OutboxKind } from '../types';
 import { useWatched } from './useWatched';
 
 /** The unsent items of one kind, oldest first. */

@@ -1,10 +1,9 @@
 import { ApiError } from '../api/ApiError';
-import type { Services } from '../types';
 import type { OutboxStore } from './OutboxStore';
-import type { OutboxKind, Outcome, StoredItem } from './types';
+import type { Kind, OutboxHost, Outcome, StoredItem } from './types';
 
 /** Makes one attempt at one item. A passing failure is thrown; all else is settled here. */
-export class Courier {
+export class Courier<Services extends OutboxHost> {
   readonly progress = new Map<string, number>();
   private readonly uploads = new Map<string, AbortController>();
 
@@ -15,7 +14,7 @@ export class Courier {
     private readonly onOutcome: (clientId: string, outcome: Outcome) => void,
   ) {}
 
-  async attempt(item: StoredItem, kind: OutboxKind<unknown>): Promise<void> {
+  async attempt(item: StoredItem, kind: Kind<Services>): Promise<void> {
     let result: unknown;
     try {
       result = await this.send(item, kind);
@@ -52,10 +51,7 @@ export class Courier {
     this.uploads.get(clientId)?.abort();
   }
 
-  private async send(
-    item: StoredItem,
-    kind: OutboxKind<unknown>,
-  ): Promise<unknown> {
+  private async send(item: StoredItem, kind: Kind<Services>): Promise<unknown> {
     const { clientId, payload, createdAt } = item;
     const services = this.services();
     await kind.prepare?.(payload, services);
@@ -93,7 +89,7 @@ export class Courier {
 
   private async refuse(
     item: StoredItem,
-    kind: OutboxKind<unknown>,
+    kind: Kind<Services>,
     error: unknown,
   ): Promise<void> {
     const { api, device } = this.services();

@@ -1,7 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
 import type { AccountStorage, Device, LocalFile } from '../device/types';
-import type { Services } from '../types';
 import {
   Observable,
   whenTrue,
@@ -14,21 +13,27 @@ import { Courier } from './Courier';
 import { Lanes } from './Lanes';
 import { OutboxStore } from './OutboxStore';
 import { Outcomes } from './Outcomes';
-import type { OutboxItem, OutboxKind, Outcome, StoredItem } from './types';
+import type {
+  OutboxItem,
+  Kind,
+  OutboxHost,
+  Outcome,
+  StoredItem,
+} from './types';
 
 interface Attaching {
   attachment?: LocalFile | null;
 }
 
 /** Every write that can wait for a connection. `docs/sync.md` has its rules. */
-export class Outbox {
+export class Outbox<Services extends OutboxHost> {
   /** Oldest first. An item keeps its identity until it changes. */
   readonly items = new Observable<OutboxItem[]>([]);
 
-  private readonly kinds: Map<string, OutboxKind<unknown>>;
+  private readonly kinds: Map<string, Kind<Services>>;
   private readonly store: OutboxStore;
   private readonly lanes: Lanes;
-  private readonly courier: Courier;
+  private readonly courier: Courier<Services>;
   private readonly outcomes = new Outcomes();
   private readonly itemTurns = new Turns();
   /** Items whose author is waiting to edit or discard them. */
@@ -39,7 +44,7 @@ export class Outbox {
   constructor(
     private readonly device: Device,
     storage: AccountStorage,
-    kinds: OutboxKind<unknown>[],
+    kinds: Kind<Services>[],
     private readonly services: () => Services,
   ) {
     const withFollowUps = kinds.flatMap(kind =>
@@ -83,7 +88,7 @@ export class Outbox {
 
   itemsOf<Payload>({
     name,
-  }: OutboxKind<Payload>): Watchable<OutboxItem<Payload>[]> {
+  }: Kind<Services, Payload>): Watchable<OutboxItem<Payload>[]> {
     return derive<OutboxItem[]>([this.items], (previous = []) =>
       sameOrNext(
         previous,
@@ -94,7 +99,7 @@ export class Outbox {
 
   /** Resolves with the item's `clientId` once the device has stored it. */
   async add<Payload>(
-    kind: OutboxKind<Payload>,
+    kind: Kind<Services, Payload>,
     payload: Payload,
     { attachment }: Attaching = {},
   ): Promise<string> {
@@ -156,7 +161,7 @@ export class Outbox {
 
   /** Leave `attachment` out to keep it. Throws where the server must be asked and cannot be. */
   edit<Payload>(
-    _kind: OutboxKind<Payload>,
+    _kind: Kind<Services, Payload>,
     clientId: string,
     payload: Payload,
     { attachment }: Attaching = {},

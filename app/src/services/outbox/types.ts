@@ -1,7 +1,19 @@
 import type { Upload } from '@doorstep/contract';
+import type { Api } from '../api/Api';
+import type { ServerClock } from '../api/ServerClock';
 import type { ApiErrorCode } from '../api/ApiError';
-import type { LocalFile } from '../device/types';
-import type { Services } from '../types';
+import type { Device, LocalFile } from '../device/types';
+import type { LiveSocket } from '../socket/LiveSocket';
+
+/** What the outbox itself needs of the services that it passes on to each kind. */
+export interface OutboxHost {
+  userId: string;
+  device: Device;
+  api: Api;
+  clock: ServerClock;
+  socket: LiveSocket;
+  resync: () => void;
+}
 
 export interface Delivery<Payload> {
   clientId: string;
@@ -12,7 +24,7 @@ export interface Delivery<Payload> {
 }
 
 /** One sort of write that can wait for a connection. Its payload must be JSON. */
-export interface OutboxKind<Payload, Result = unknown> {
+export interface Kind<Services, Payload = unknown, Result = unknown> {
   /** Stored with each item, so it must never change. */
   name: string;
   /** Items with the same lane go one at a time, in order. By default each has its own. */
@@ -30,16 +42,10 @@ export interface OutboxKind<Payload, Result = unknown> {
    * Sends without the attachment. The item then turns into this other kind,
    * whose payload is what `send` returned.
    */
-  attachmentFollowsAs?: OutboxKind<Result>;
+  attachmentFollowsAs?: Kind<Services, Result>;
   /** Runs before the upload, and must create nothing that others can see. */
   prepare?(payload: Payload, services: Services): Promise<unknown>;
   send(delivery: Delivery<Payload>, services: Services): Promise<Result>;
-}
-
-export function defineOutboxKind<Payload, Result = unknown>(
-  kind: OutboxKind<Payload, Result>,
-): OutboxKind<Payload, Result> {
-  return kind;
 }
 
 export interface Reason {

@@ -1,4 +1,4 @@
-import { limits, type Conversation, type Message } from '@doorstep/contract';
+import { limits, type Conversation } from '@doorstep/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import {
   Observable,
@@ -6,39 +6,25 @@ import {
   type CacheWriter,
   type Shelf,
 } from '~/services/core';
+import { withNewerParts } from './conversationChanges';
 import { peerKey, type Peer } from './types';
 
 const PREFIX = 'conversation/';
 const LISTED = 'conversationsListed';
 
-type Change = (known: Conversation | undefined) => Conversation | undefined;
-/** What was learnt, by conversation, while one request was on its way. */
-type Meanwhile = Map<string, Change[]>;
+type Change = (known: Conversation) => Conversation;
 
-const peerKeyOf = ({ communityId, other }: Conversation): string =>
-  peerKey({ communityId, userId: other.id });
-
-function withLastMessage(
-  conversation: Conversation,
-  message: Message,
-  lastText: string | undefined,
-): Conversation {
-  if (message.changedAt <= (conversation.changedAt ?? '')) return conversation;
-  const changed = { ...conversation, changedAt: message.changedAt };
-  if (message.sentAt < (conversation.lastMessageAt ?? '')) return changed;
-  return {
-    ...changed,
-    lastMessageAt: message.sentAt,
-    lastSenderId: message.senderId,
-    lastKind: message.removed ? 'removed' : message.text ? 'text' : 'photo',
-    lastText: lastText ?? '',
-  };
+/** How recent a whole record is. */
+interface Age {
+  revision: number;
+  /** Orders records of one revision: when it was asked for, or came in a frame. */
+  moment: number;
 }
 
-/**
- * The server's word on every conversation. An HTTP answer may be older than
- * the frames that overtook it, so those are applied again on top of it.
- */
+const isOlder = (a: Age, b: Age): boolean =>
+  a.revision === b.revision ? a.moment < b.moment : a.revision < b.revision;
+
+/** The server's word on every conversation, whichever of an answer and a frame comes first. */
 export class ConversationStore {
   /** Counts the changes, for watchers. */
   readonly version = new Observable(0);
@@ -46,8 +32,11 @@ export class ConversationStore {
 
   private readonly byId = new Map<string, Conversation>();
   private readonly idByPeer = new Map<string, string>();
-  /** Oldest request first. */
-  private readonly requests = new Set<Meanwhile>();
+  private readonly ages = new Map<string, Age>();
+  private readonly lastHeardOf = new Map<string, number>();
+  /** Changes that came ahead of their conversation. */
+  private readonly early = new Map<string, Change[]>();
+  private moment = 0;
 
   constructor(
     private readonly api: Api,
@@ -77,88 +66,68 @@ export class ConversationStore {
     return this.byId.get(this.idByPeer.get(peerKey(peer)) ?? '');
   }
 
-  replace(conversation: Conversation): void {
-    this.change(conversation.id, () => conversation);
-  }
-
-  noteMessage(message: Message, lastText?: string): void {
-    this.change(
-      message.conversationId,
-      known => known && withLastMessage(known, message, lastText),
-    );
-  }
-
-  noteUnread(id: string, unread: Conversation['unread']): void {
-    this.change(id, known => known && { ...known, unread });
-  }
-
-  /** Makes a call that answers with a conversation, and stores the answer. */
-  fetch(call: () => Promise<Conversation>): Promise<Conversation> {
-    return this.requesting(async meanwhile => {
-      const conversation = await call();
-      this.accept(conversation, meanwhile);
-      this.announce();
-      return conversation;
-    });
-  }
-
-  fetchAll(): Promise<void> {
-    return this.requesting(async meanwhile => {
-      const gone = new Set(this.byId.keys());
-      let cursor: string | undefined;
-      do {
-        const query = { cursor, limit: limits.pageSizeMax };
-        const page = await this.api.call('listConversations', { query });
-        for (const conversation of page.items) {
-          gone.delete(conversation.id);
-          this.accept(conversation, meanwhile);
-        }
-        cursor = page.nextCursor ?? undefined;
-        if (cursor) this.announce();
-      } while (cursor);
-
-      for (const id of gone) if (!meanwhile.has(id)) this.forget(id);
-      this.hasBeenListed = true;
-      this.writer.saveSoon(LISTED, () => true);
-      this.announce();
-    });
-  }
-
-  private async requesting<T>(
-    request: (meanwhile: Meanwhile) => Promise<T>,
-  ): Promise<T> {
-    const meanwhile: Meanwhile = new Map();
-    this.requests.add(meanwhile);
-    try {
-      return await request(meanwhile);
-    } finally {
-      this.requests.delete(meanwhile);
-    }
-  }
-
-  private accept(answer: Conversation, meanwhile: Meanwhile): void {
-    const latest = (meanwhile.get(answer.id) ?? []).reduce(
-      (known, change) => change(known) ?? known,
-      answer,
-    );
-    // It also overrules the answers still due to earlier requests.
-    for (const earlier of this.requests) {
-      if (earlier === meanwhile) break;
-      earlier.set(answer.id, [() => latest]);
-    }
-    this.put(latest);
-  }
-
-  private change(id: string, change: Change): void {
-    for (const meanwhile of this.requests) {
-      meanwhile.set(id, [...(meanwhile.get(id) ?? []), change]);
-    }
-    const changed = change(this.byId.get(id));
-    if (changed) this.put(changed);
+  receive(record: Conversation): void {
+    this.accept(record, ++this.moment);
     this.announce();
   }
 
+  change(id: string, change: Change): void {
+    const known = this.byId.get(id);
+    if (!known) {
+      return void this.early.set(id, [...(this.early.get(id) ?? []), change]);
+    }
+    this.put(change(known));
+    this.announce();
+  }
+
+  /** Makes a call that answers with a conversation, and stores the answer. */
+  async fetch(call: () => Promise<Conversation>): Promise<Conversation> {
+    const askedAt = ++this.moment;
+    const record = await call();
+    this.accept(record, askedAt);
+    this.announce();
+    return record;
+  }
+
+  async fetchAll(): Promise<void> {
+    const askedAt = ++this.moment;
+    let cursor: string | undefined;
+    do {
+      const query = { cursor, limit: limits.pageSizeMax };
+      const page = await this.api.call('listConversations', { query });
+      page.items.forEach(record => this.accept(record, askedAt));
+      cursor = page.nextCursor ?? undefined;
+      if (cursor) this.announce();
+    } while (cursor);
+
+    for (const id of [...this.byId.keys()]) {
+      if ((this.lastHeardOf.get(id) ?? 0) < askedAt) this.forget(id);
+    }
+    this.hasBeenListed = true;
+    this.writer.saveSoon(LISTED, () => true);
+    this.announce();
+  }
+
+  private accept(record: Conversation, moment: number): void {
+    const { id, revision } = record;
+    const known = this.byId.get(id);
+    const knownAge = this.ages.get(id);
+    if (known && knownAge && isOlder({ revision, moment }, knownAge)) {
+      return this.put(known);
+    }
+    this.ages.set(id, { revision, moment });
+    // What came from the disk yields to the server, which may have been restored from a backup.
+    let latest =
+      known && this.lastHeardOf.has(id)
+        ? withNewerParts(record, known)
+        : record;
+    for (const change of this.early.get(id) ?? []) latest = change(latest);
+    this.early.delete(id);
+    this.put(latest);
+  }
+
   private put(conversation: Conversation): void {
+    this.lastHeardOf.set(conversation.id, this.moment);
     const known = this.byId.get(conversation.id);
     const stored = replaceEqualDeep(known, conversation);
     if (stored === known) return;
@@ -167,8 +136,9 @@ export class ConversationStore {
   }
 
   private remember(conversation: Conversation): void {
-    this.byId.set(conversation.id, conversation);
-    this.idByPeer.set(peerKeyOf(conversation), conversation.id);
+    const { id, communityId, other } = conversation;
+    this.byId.set(id, conversation);
+    this.idByPeer.set(peerKey({ communityId, userId: other.id }), id);
   }
 
   private forget(id: string): void {

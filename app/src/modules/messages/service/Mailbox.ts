@@ -6,6 +6,7 @@ import {
   type Services,
 } from '~/services/core';
 import { Confirmations } from './Confirmations';
+import { withCount, withMessage } from './conversationChanges';
 import { ConversationStore } from './ConversationStore';
 import { Thread } from './Thread';
 import { ThreadArchive } from './ThreadArchive';
@@ -115,14 +116,22 @@ export class Mailbox {
 
   async receive(message: Message, lastText?: string): Promise<void> {
     this.thread(message.conversationId).receive(message);
-    this.conversations.noteMessage(message, lastText);
+    this.conversations.change(message.conversationId, known =>
+      withMessage(known, message, lastText),
+    );
     this.confirmIfOwn(message);
     await this.discover(message.conversationId);
   }
 
-  async receiveUnread({ conversationId, count }: UnreadCount): Promise<void> {
+  async receiveUnread({
+    conversationId,
+    count,
+    revision,
+  }: UnreadCount): Promise<void> {
     const unread = { [this.services.userId]: count };
-    this.conversations.noteUnread(conversationId, unread);
+    this.conversations.change(conversationId, known =>
+      withCount(known, { unread, revision }),
+    );
     if (count > 0) await this.discover(conversationId);
   }
 

@@ -9,7 +9,7 @@ export const messagesSync: SyncModule = {
       mailboxOf(services).receive(message, lastText),
     unread: (count, services) => mailboxOf(services).receiveUnread(count),
     conversation: ({ conversation }, services) =>
-      mailboxOf(services).conversations.replace(conversation),
+      mailboxOf(services).conversations.receive(conversation),
     refused: (frame, services) =>
       mailboxOf(services).confirmations.refuse(
         frame.clientId,
