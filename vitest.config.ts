@@ -8,6 +8,7 @@ export default defineConfig({
       { extends: true, test: { name: 'contract', root: 'contract' } },
       { extends: true, test: { name: 'server', root: 'server' } },
       { extends: true, test: { name: 'checks', root: 'scripts/checks' } },
+      'simulation',
     ],
   },
 });
