@@ -92,6 +92,13 @@ export const moderationRoutes = defineRoutes({
     query: reportsQuery,
     response: out.page(reportCaseRecord),
   },
+  getEditorReportPhoto: {
+    method: 'GET',
+    path: '/editor/reports/:reportId/photo',
+    auth: 'editor',
+    summary: "The photo in a report's snapshot",
+    transfer: 'download',
+  },
   handleEditorReport: {
     method: 'PATCH',
     path: '/editor/reports/:reportId',

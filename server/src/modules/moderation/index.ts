@@ -3,6 +3,7 @@ import { findAsReferent } from './access';
 import { findByClientId, reportsFiledBy } from './queries';
 import { forgetPhotosOf } from './reports';
 import { moderationHandlers } from './routes';
+import { addSampleReport } from './samples';
 
 export const moderationModule: Module = {
   routes: moderationHandlers,
@@ -18,4 +19,5 @@ export const moderationModule: Module = {
     reports: await reportsFiledBy(db, userId),
   }),
   eraseUser: forgetPhotosOf,
+  addSamples: addSampleReport,
 };

@@ -75,14 +75,12 @@ export async function decideReport(
   reviewerId: string | null,
 ): Promise<ReportCase> {
   const { id, targetType, targetId } = report;
-  const decide = tx
-    .updateTable('reports')
-    .set({
-      handled: 1,
-      outcome,
-      handledBy: reviewerId,
-      handledAt: ctx.clock.now(),
-    });
+  const decide = tx.updateTable('reports').set({
+    handled: 1,
+    outcome,
+    handledBy: reviewerId,
+    handledAt: ctx.clock.now(),
+  });
   if (outcome === 'hidden') {
     await hideRecord(ctx, tx, { type: targetType, id: targetId });
     await decide

@@ -1,4 +1,6 @@
 import type { RouteHandlers } from '../../platform/http/handlers';
+import { Refusal } from '../../platform/refusal';
+import { downloadFile, fileIdOf } from '../files';
 import { accessAsEditor, accessAsReviewer } from './access';
 import { listForReferent, listPassedUp } from './queries';
 import { forEditor } from './records';
@@ -25,6 +27,18 @@ export const moderationHandlers: RouteHandlers = {
       items: await Promise.all(items.map(report => forEditor(ctx, report))),
       nextCursor,
     };
+  },
+  async getEditorReportPhoto(ctx, { params }) {
+    const { photoUrl } = await accessAsEditor(ctx.db, params.reportId);
+    const file =
+      photoUrl &&
+      (await ctx.db
+        .selectFrom('files')
+        .selectAll()
+        .where('id', '=', fileIdOf(photoUrl))
+        .executeTakeFirst());
+    if (!file) throw new Refusal('not_found');
+    return downloadFile(ctx, file, undefined);
   },
   async handleEditorReport(ctx, { params, body }) {
     const decided = await ctx.transaction(async tx =>

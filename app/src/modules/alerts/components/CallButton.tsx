@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '~/common/ui';
+import { dialLink } from '~/modules/info';
 import { openExternal } from '~/services';
 
 interface Props {
@@ -22,7 +23,7 @@ export function CallButton({ number, name }: Props): ReactElement {
           ? t('emergency.callContact', { name, number })
           : t('emergency.call', { number })
       }
-      onPress={() => void openExternal(`tel:${number.replace(/[^\d+]/g, '')}`)}
+      onPress={() => void openExternal(dialLink(number))}
     />
   );
 }

@@ -12,6 +12,7 @@ import {
   ScrollScreen,
   Stack,
 } from '~/common/ui';
+import { useQuietAbout } from '~/modules/notifications';
 import { useMe, useMemberships } from '~/services';
 import { AlertSummary } from '../components/AlertSummary';
 import { ReferentNote } from '../components/ReferentNote';
@@ -47,6 +48,7 @@ function MessageAuthor({ alert }: { alert: Alert }): ReactElement {
 export function AlertScreen({ route }: ScreenProps<'Alert'>): ReactElement {
   const { t } = useTranslation('alerts');
   const me = useMe();
+  useQuietAbout(route.params.alertId);
   const query = useAlert(route.params.alertId);
   const residence = useMemberships().find(
     ({ community }) => community.id === query.data?.communityId,

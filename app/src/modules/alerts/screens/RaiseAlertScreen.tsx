@@ -3,7 +3,7 @@ import {
   alertInput,
   type AlertInput,
 } from '@doorstep/contract';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '~/common/routes';
 import {
@@ -14,13 +14,12 @@ import {
   FormSubmit,
   PhotoField,
   ScrollScreen,
-  useSchemaForm,
+  useDraftForm,
   useToast,
 } from '~/common/ui';
 import {
   communityKey,
   useActiveCommunity,
-  useDraft,
   useServices,
   type LocalFile,
 } from '~/services';
@@ -41,18 +40,10 @@ export function RaiseAlertScreen({
   const toast = useToast();
   const confirmSending = useSendConfirmation();
   const [photo, setPhoto] = useState<LocalFile | null>(null);
-  const [draft, setDraft, clearDraft] = useDraft(
+  const { form, clearDraft } = useDraftForm(
+    alertInput,
     communityKey(community.id, 'alerts', 'draft'),
     blank,
-  );
-  const form = useSchemaForm(alertInput, draft);
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => setDraft(values),
-      }),
-    [form, setDraft],
   );
   const hasReferent = community.referentCount > 0;
 

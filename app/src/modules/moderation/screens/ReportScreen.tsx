@@ -1,5 +1,5 @@
 import { reportInput, reportTargets } from '@doorstep/contract';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '~/common/routes';
 import {
@@ -11,10 +11,10 @@ import {
   ScrollScreen,
   Stack,
   Text,
-  useSchemaForm,
+  useDraftForm,
   useToast,
 } from '~/common/ui';
-import { useDraft, useOutboxItems, useServices } from '~/services';
+import { useOutboxItems, useServices } from '~/services';
 import { fileReport } from '../service/moderationSync';
 
 export function ReportScreen({
@@ -30,18 +30,10 @@ export function ReportScreen({
       item.state !== 'sending' &&
       (item.refusal || item.payload.targetId === targetId),
   );
-  const [draft, setDraft, clearDraft] = useDraft(
+  const { form, clearDraft } = useDraftForm(
+    reportInput,
     ['report', targetType, targetId],
     { reason: '' },
-  );
-  const form = useSchemaForm(reportInput, draft);
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) => setDraft(values),
-      }),
-    [form, setDraft],
   );
 
   const send = form.submitWith(async ({ reason }) => {
