@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { type Language, limits } from '@doorstep/contract';
-import en from '../../../locales/en/accounts.json';
-import fr from '../../../locales/fr/accounts.json';
+import en from '../../../locales/en/accounts.json' with { type: 'json' };
+import fr from '../../../locales/fr/accounts.json' with { type: 'json' };
 import { HOUR, MINUTE } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/database/database';
