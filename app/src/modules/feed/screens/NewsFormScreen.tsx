@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '~/common/routes';
-import { EmptyState, Loading, QueryView, ScrollScreen } from '~/common/ui';
+import { Loading, QueryView, ScrollScreen } from '~/common/ui';
 import { useActiveCommunity, useOutboxItems } from '~/services';
 import { NewsForm } from '../components/NewsForm';
 import { useFeedItem } from '../hooks/useFeedItem';
@@ -16,13 +16,11 @@ export function NewsFormScreen({
   route,
 }: ScreenProps<'NewsForm'>): ReactElement {
   const { t } = useTranslation('feed');
-  const { community, membership } = useActiveCommunity();
+  const { community } = useActiveCommunity();
   const itemId = route.params?.itemId;
   return (
     <ScrollScreen title={t(itemId ? 'form.edit' : 'post')}>
-      {membership.role !== 'referent' ? (
-        <EmptyState icon="lock-outline" title={t('form.referentsOnly')} />
-      ) : itemId ? (
+      {itemId ? (
         <LatestVersion communityId={community.id} itemId={itemId} />
       ) : (
         <NewsForm communityId={community.id} />

@@ -2,7 +2,7 @@ import { infoSections } from '@doorstep/contract';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '~/common/routes';
-import { EmptyState, QueryView, ScrollScreen } from '~/common/ui';
+import { QueryView, ScrollScreen } from '~/common/ui';
 import { useActiveCommunity } from '~/services';
 import { EntryForm } from '../components/EntryForm';
 import { EntryGone } from '../components/EntryGone';
@@ -13,7 +13,7 @@ export function InfoFormScreen({
   route,
 }: ScreenProps<'InfoForm'>): ReactElement {
   const { t } = useTranslation('info');
-  const { community, membership } = useActiveCommunity();
+  const { community } = useActiveCommunity();
   const query = useInfoEntries(community.id);
   const { entryId, section: asked } = route.params ?? {};
   // An unsent entry may reach the server, and get its id, while it is being edited.
@@ -30,9 +30,7 @@ export function InfoFormScreen({
 
   return (
     <ScrollScreen title={t(`sections.${section}`)}>
-      {membership.role !== 'referent' ? (
-        <EmptyState icon="lock-outline" title={t('form.referentsOnly')} />
-      ) : entryId && !entry ? (
+      {entryId && !entry ? (
         <QueryView query={query}>{() => <EntryGone />}</QueryView>
       ) : (
         <EntryForm communityId={community.id} section={section} entry={entry} />

@@ -6,6 +6,9 @@ export type DateOrder = 'dmy' | 'mdy';
 
 const timePattern =
   /(?:^|[\sT,])(?:(?:at|à)\s+)?(\d{1,2})(?:[:h](\d\d)(?::(\d\d)(?:\.\d+)?)?|\s?h(?:\s(\d\d))?|(?=\s?[ap]\.?m))\s?(?:([ap])\.?m\.?)?\s?(?:(Z|UTC|GMT)?([+-]\d\d)(?::?(\d\d))?|(Z|UTC|GMT))?$/i;
+/** "09:00-12:00" would otherwise pass for a time with its zone. */
+const timeRange = /\s\d{1,2}[:h]\d*\s?[-–]\s?\d{1,2}[:h]/;
+const dayNumber = /^\d{5}([.,]\d+)?$/;
 const yearFirst = /^(\d{4})([-/.])(\d{1,2})\2(\d{1,2})$/;
 const compact = /^(\d{4})()(\d\d)(\d\d)$/;
 const yearLast = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d\d)$/;
@@ -110,6 +113,15 @@ function spelledDate(date: string): DateParts | null {
 
 /** A date as a person or a spreadsheet writes it, in the form that the API takes. */
 export function readDate(cell: string, order: DateOrder | undefined): string {
+  if (dayNumber.test(cell)) {
+    // Spreadsheets count days from 1900 or from 1904, and the file does not say which.
+    throw new CellError(
+      `“${cell}” is a spreadsheet's day number. Format the column as dates, and save again.`,
+    );
+  }
+  if (timeRange.test(cell)) {
+    throw new CellError(`“${cell}” has two times. Give only the start.`);
+  }
   const { date, time } = splitTime(cell);
   const parts = numericDate(date, order) ?? spelledDate(date);
   if (!parts) throw unreadable(cell);

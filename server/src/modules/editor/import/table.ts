@@ -1,6 +1,6 @@
 import { foldKey } from '@doorstep/contract/fold';
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { CsvError, parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 import { HostError, reasonOf } from '../../../platform/host-error';
 
 /** Each column, with the other headings that people give it. */
@@ -22,15 +22,14 @@ const separators = [',', ';', '\t', '|'];
 const mostRowsAboveHeader = 30;
 
 function decode(bytes: Buffer, encoding: string): string {
-  if (!iconv.encodingExists(encoding)) {
-    throw new HostError(`${encoding} is not a known encoding.`);
-  }
-  const text = iconv.decode(bytes, encoding);
+  const known = normalizeEncoding(encoding);
+  if (!known) throw new HostError(`${encoding} is not a known encoding.`);
+  const text = legacyHookDecode(bytes, known);
   const fault = text.search(/[\0\uFFFD]/);
   if (fault < 0) return text;
   const line = text.slice(0, fault).split(/\r\n?|\n/).length;
   throw new HostError(
-    `Line ${line} is not ${encoding} text. Save the file as "CSV UTF-8", or name its encoding, such as --encoding windows-1252 or --encoding utf-16.`,
+    `Line ${line} is not ${encoding} text. Save the file as "CSV UTF-8", or name its encoding, such as --encoding windows-1252.`,
   );
 }
 
@@ -117,22 +116,28 @@ function readCsv(text: string, columns: Columns): Table {
   const names = header.map(columnFinder(columns));
   checkHeader(`Row ${index + 1}, the header,`, names, columns);
 
+  const filled = records
+    .map((record, at) => ({ label: `Row ${at + 1}`, values: record.map(tidy) }))
+    .filter(({ values }, at) => at > index && values.some(Boolean));
   const width = header.findLastIndex(Boolean) + 1;
-  const rows: Row[] = [];
-  records.forEach((record, at) => {
-    const values = record.map(tidy);
-    if (at <= index || !values.some(Boolean)) return;
-    const label = `Row ${at + 1}`;
-    if (values.slice(width).some(Boolean)) {
+  // A separator left at the end of every row is harmless. One more in a single
+  // row is a stray that has shifted its cells, even if the last is empty.
+  const shortest = filled.reduce(
+    (least, { values }) => Math.min(least, values.length),
+    Infinity,
+  );
+  const mostCells = Math.max(header.length, filled.length > 1 ? shortest : 0);
+
+  const rows = filled.map(({ label, values }): Row => {
+    if (values.length > mostCells || values.slice(width).some(Boolean)) {
       throw new HostError(
         `${label} has more cells than the header. Put quotation marks around a cell that holds the separator.`,
       );
     }
-    const cells: Row['cells'] = {};
-    names.forEach((name, column) => {
-      if (name) cells[name] = values[column];
-    });
-    rows.push({ label, cells });
+    const cells = names.flatMap((name, at) =>
+      name ? [[name, values[at]]] : [],
+    );
+    return { label, cells: Object.fromEntries(cells) };
   });
   return {
     rows,
