@@ -4,28 +4,31 @@ import { networkOf, test } from '../support';
 import { stops } from './stops';
 import { arrive, pathOf, sampleBuilding, setTextSize, settle } from './visit';
 
-const sizes = {
-  390: { width: 390, height: 844 },
-  320: { width: 320, height: 640 },
-  desktop: { width: 1280, height: 800 },
-};
+const small = { width: 320, height: 640 };
+const phone = { width: 390, height: 844 };
+const desktop = { width: 1280, height: 800 };
 
-/** Writes screenshots/<width>-<scheme>/<name>.png, and one more at 200% text. */
+const looks = [
+  ['390-light', phone, 'light', 100],
+  ['390-dark', phone, 'dark', 100],
+  ['desktop-dark', desktop, 'dark', 100],
+  ['desktop-light', desktop, 'light', 100],
+  ['320-light', small, 'light', 100],
+  ['320-dark', small, 'dark', 100],
+  ['320-large-text', small, 'dark', 200],
+] as const;
+const wanted = process.env.LOOKS?.split(',');
+
+/** Writes screenshots/<look>/<name>.png. */
 async function photograph(page: Page, name: string) {
-  const shoot = async (look: string) => {
+  for (const [look, size, colorScheme, textSize] of looks) {
+    if (wanted && !wanted.includes(look)) continue;
+    await page.setViewportSize(size);
+    await page.emulateMedia({ colorScheme });
+    await setTextSize(page, textSize);
     await settle(page);
     await page.screenshot({ path: `screenshots/${look}/${name}.png` });
-  };
-  for (const [width, size] of Object.entries(sizes)) {
-    await page.setViewportSize(size);
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await shoot(`${width}-${colorScheme}`);
-    }
   }
-  await page.setViewportSize(sizes[320]);
-  await setTextSize(page, 200);
-  await shoot('320-large-text');
 }
 
 test.use({ serverOptions: { mail: true } });
@@ -37,7 +40,6 @@ for (const stop of stops) {
     await arrive(page, stop);
     await photograph(page, stop.name);
     if (!stop.isList) return;
-    await setTextSize(page, 100);
     await networkOf(page).airplaneMode();
     await photograph(page, `${stop.name}-offline`);
   });
