@@ -1,7 +1,7 @@
 import type { Role } from '@doorstep/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '~/common/routes';
 import {
   Banner,
   Chips,
@@ -21,9 +21,8 @@ import { useSavedMatches } from '../hooks/useSavedMatches';
 
 const typingPauseMs = 80;
 
-export function DirectoryScreen({
-  navigation,
-}: ScreenProps<'Directory'>): ReactElement {
+export function DirectoryScreen(): ReactElement {
+  const navigation = useNavigation();
   const { t } = useTranslation('directory');
   const { community, membership } = useActiveCommunity();
   const [typed, setTyped] = useState('');

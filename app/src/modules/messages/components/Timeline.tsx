@@ -69,7 +69,10 @@ export function Timeline({
 
   const glance = useGlance(() => {
     if (!isBeingRead || !list.current) return;
-    const { endIndex } = list.current.computeVisibleIndices();
+    // A list too short to scroll misjudges its own offset.
+    const endIndex = isFollowing
+      ? entries.length
+      : list.current.computeVisibleIndices().endIndex;
     const seen = entries.findLast(
       (entry, index): entry is Message =>
         index <= endIndex && isFrom(entry, otherId),
