@@ -62,32 +62,27 @@ export function ListControls({
             onChangeText={onSearch}
           />
         </View>
-        <View style={styles.services}>
-          <Button
-            compact
-            variant="plain"
-            icon="storefront"
-            label={t('services.open')}
-            onPress={() => navigation.navigate('Services')}
-          />
-        </View>
-      </View>
-      <View style={styles.filters}>
-        <View style={styles.chips}>
-          <Chips
-            label={t('views.label')}
-            options={views}
-            value={filter.view}
-            onChange={view => onFilter({ ...filter, view })}
-          />
-        </View>
         <IconButton
           icon="tune"
           label={t('typeFilter.title')}
           color={filter.type ? 'accent' : 'muted'}
           onPress={chooseType}
         />
+        <Button
+          compact
+          style={styles.services}
+          variant="plain"
+          icon="storefront"
+          label={t('services.open')}
+          onPress={() => navigation.navigate('Services')}
+        />
       </View>
+      <Chips
+        label={t('views.label')}
+        options={views}
+        value={filter.view}
+        onChange={view => onFilter({ ...filter, view })}
+      />
       {filter.type && (
         <Banner
           icon="tune"
@@ -102,12 +97,6 @@ export function ListControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  search: { flexGrow: 1, flexBasis: 190, marginRight: -space.m },
-  services: { maxWidth: '100%' },
-  filters: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space.xs,
-  },
-  chips: { flex: 1 },
+  search: { flexGrow: 1, flexBasis: 160, marginRight: -space.m },
+  services: { alignSelf: 'center', paddingLeft: space.s },
 });

@@ -58,7 +58,7 @@ export function ReplyRow({
             </Text>
           </Inline>
         )}
-        <LinkedText selectable>{body}</LinkedText>
+        <LinkedText>{body}</LinkedText>
         {children}
       </View>
       {onMenu && (

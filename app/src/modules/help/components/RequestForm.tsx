@@ -1,6 +1,6 @@
 import { helpRequestInput, helpTypes } from '@doorstep/contract';
 import type { QueryKey } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,9 +11,9 @@ import {
   FormField,
   PhotoField,
   ScrollScreen,
-  useSchemaForm,
+  useDraftForm,
 } from '~/common/ui';
-import { useDraft, type LocalFile } from '~/services';
+import type { LocalFile } from '~/services';
 import { space } from '~/styles';
 import type { RequestText } from '../types';
 import { SimilarRequests } from './SimilarRequests';
@@ -57,31 +57,14 @@ export function RequestForm({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation('help');
-  const [draft, setDraft, clearDraft] = useDraft<RequestText | null>(
-    draftKey,
-    null,
-  );
-  const [restored, setRestored] = useState(draft !== null);
+  const { form, clearDraft } = useDraftForm(schema, draftKey, initial);
+  const [restored, setRestored] = useState(() => {
+    const kept = form.getValues();
+    return kept.title !== initial.title || (kept.body || null) !== initial.body;
+  });
   const [photo, setPhoto] = useState(initialPhoto);
-  const form = useSchemaForm(schema, draft ?? initial);
-  const { control, subscribe } = form;
-  const { errors, isSubmitting } = useFormState({ control });
-  const typedTitle = useWatch({ control, name: 'title' });
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ values: { type, title, body }, name }) {
-          if (!name) return;
-          const untouched =
-            title === initial.title && (body || null) === initial.body;
-          if (untouched) clearDraft();
-          else setDraft({ type, title, body: body ?? null });
-        },
-      }),
-    [subscribe, initial.title, initial.body, setDraft, clearDraft],
-  );
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const typedTitle = useWatch({ control: form.control, name: 'title' });
 
   function discardDraft(): void {
     form.reset(initial);

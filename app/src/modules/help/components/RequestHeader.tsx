@@ -43,9 +43,7 @@ export function RequestHeader({
         <Text variant="heading" heading={2} selectable>
           {request.title}
         </Text>
-        {request.body ? (
-          <LinkedText selectable>{request.body}</LinkedText>
-        ) : null}
+        {request.body ? <LinkedText>{request.body}</LinkedText> : null}
         {request.photoUrl || newPhoto ? (
           <Photo url={request.photoUrl} localUri={newPhoto?.uri} />
         ) : null}

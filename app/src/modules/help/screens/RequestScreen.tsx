@@ -10,6 +10,7 @@ import {
   Loading,
   ScrollScreen,
 } from '~/common/ui';
+import { useQuietAbout } from '~/modules/notifications';
 import { useActiveCommunity, useServices } from '~/services';
 import { KeptDraft } from '../components/KeptDraft';
 import { RequestThread } from '../components/RequestThread';
@@ -30,6 +31,7 @@ export function RequestScreen({
   const query = useRequest(requestId);
   const replies = useReplies(requestId);
   const changes = useQueuedChanges();
+  useQuietAbout(requestId);
 
   // The list's copy opens at once, and offline too.
   const listed = query.data
