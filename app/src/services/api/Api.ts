@@ -116,10 +116,19 @@ export class Api {
     return this.recordIn(response, route) as RouteResponse<Name>;
   };
 
+  /** A server that cuts an upload short looks like a lost network, which is retried for ever. */
+  checkSize({ size = 0, mimeType }: LocalFile): void {
+    const most = mimeType.startsWith('image/')
+      ? limits.photoBytes
+      : limits.documentBytes;
+    if (size > most) throw ApiError.fileTooLarge(most, this.language());
+  }
+
   upload = async (
     file: LocalFile,
     { onProgress, signal }: UploadOptions = {},
   ): Promise<Upload> => {
+    this.checkSize(file);
     // React Native reads a part that names a `uri` from the disk as it sends.
     const onDisk = { uri: file.uri, name: file.name, type: file.mimeType };
     const form = new FormData();

@@ -4,6 +4,8 @@ import {
   type ErrorCode,
   type Language,
 } from '@doorstep/contract';
+import contractEn from '@doorstep/contract/locales/en.json';
+import contractFr from '@doorstep/contract/locales/fr.json';
 import en from '../../../locales/en/connection.json';
 import fr from '../../../locales/fr/connection.json';
 
@@ -12,6 +14,7 @@ export type LocalErrorCode = keyof typeof en;
 export type ApiErrorCode = ErrorCode | LocalErrorCode;
 
 const localMessages: Record<Language, typeof en> = { en, fr };
+const contractTexts = { en: contractEn, fr: contractFr };
 
 // A dead session is no verdict on the call: it can succeed after signing in.
 const passingCodes: ApiErrorCode[] = [
@@ -44,6 +47,16 @@ export class ApiError extends Error {
 
   static local(code: LocalErrorCode, language: Language): ApiError {
     return new ApiError(code, localMessages[language][code], null);
+  }
+
+  static fileTooLarge(mostBytes: number, language: Language): ApiError {
+    const megabytes = String(mostBytes / 2 ** 20);
+    const text = contractTexts[language].errors.file_too_large;
+    return new ApiError(
+      'file_too_large',
+      text.replace('{{max}}', megabytes),
+      null,
+    );
   }
 
   /** Whether the same call may succeed later. If not, it is a refusal. */

@@ -3,12 +3,10 @@ import type { Cancel } from '../util/Observable';
 
 const DELAY_MS = 250;
 
-/**
- * Gathers a burst of changes into one write per key. A write that fails is
- * dropped: the server still has the data.
- */
+/** Gathers a burst of changes into one write per key. A write that fails joins the next burst. */
 export class CacheWriter {
   private readonly waiting = new Map<string, () => unknown>();
+  private readonly underWay = new Set<() => unknown>();
   private cancelTimer: Cancel | null = null;
   private isStopped = false;
 
@@ -32,9 +30,14 @@ export class CacheWriter {
     this.cancelTimer?.();
     this.cancelTimer = null;
     for (const [key, read] of this.waiting) {
-      this.shelf.set(key, JSON.stringify(read())).catch(() => {});
+      if (this.underWay.has(read)) continue;
+      this.underWay.add(read);
+      this.shelf
+        .set(key, JSON.stringify(read()))
+        .then(() => this.waiting.get(key) === read && this.waiting.delete(key))
+        .catch(() => {})
+        .finally(() => this.underWay.delete(read));
     }
-    this.waiting.clear();
   };
 
   stop(): void {

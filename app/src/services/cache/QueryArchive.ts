@@ -67,11 +67,11 @@ export class QueryArchive {
       const query: Query = event.query;
       if (query.meta?.isUnsaved) return;
       const name = PREFIX + query.queryHash;
-      if (event.type === 'removed' || query.state.data === undefined) {
-        this.writer.remove(name);
-      } else if (event.action.type === 'success') {
+      const action = event.type === 'removed' ? null : event.action.type;
+      const wasReset = action === 'setState' && query.state.data === undefined;
+      if (action === null || wasReset) this.writer.remove(name);
+      if (action === 'success')
         this.writer.saveSoon(name, () => toSaved(query));
-      }
     });
   }
 

@@ -1,15 +1,32 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomBytes, randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { secrets } from './secrets';
 import type { AccountStorage, Shelf } from './types';
 
 const AES_256_KEY_BYTES = 32;
 
-/** MMKV takes its key as text of at most 32 bytes: 6 random bits in each. */
-function newEncryptionKey(): string {
-  const bytes = getRandomBytes(AES_256_KEY_BYTES);
-  return String.fromCharCode(...bytes.map(byte => 48 + (byte % 64)));
+/** Where the pickers and the data export leave their copies. */
+const SCRATCH_FOLDERS = [
+  'ImagePicker',
+  'ImageManipulator',
+  'DocumentPicker',
+  'exports',
+];
+
+interface Lock {
+  /**
+   * New with each key. MMKV keeps an instance open by its id until the app
+   * ends, so a second sign-in would get one whose file was deleted.
+   */
+  id: string;
+  encryptionKey: string;
+}
+
+function newLock(): Lock {
+  // MMKV takes its key as text of at most 32 bytes: 6 random bits in each.
+  const codes = getRandomBytes(AES_256_KEY_BYTES).map(byte => 48 + (byte % 64));
+  return { id: randomUUID(), encryptionKey: String.fromCharCode(...codes) };
 }
 
 function shelfOver(open: () => MMKV): Shelf {
@@ -42,21 +59,21 @@ export async function openAccountStorage(
   // The system leaves this folder out of backups, and empties it when short of room.
   const cacheFolder = new Directory(Paths.cache, 'accounts', userId);
 
-  const keyName = `doorstep.storageKey.${userId}`;
-  let encryptionKey = await secrets.get(keyName);
-  if (encryptionKey === null) {
+  const lockName = `doorstep.storage.${userId}`;
+  const knownLock = await secrets.get(lockName);
+  const lock: Lock = knownLock ? JSON.parse(knownLock) : newLock();
+  if (!knownLock) {
     // Files restored from another phone cannot be read without their key.
     erase(keptFolder, cacheFolder);
-    encryptionKey = newEncryptionKey();
-    await secrets.set(keyName, encryptionKey);
+    await secrets.set(lockName, JSON.stringify(lock));
   }
 
   const openIn = (folder: Directory, name: string): MMKV => {
     folder.create({ intermediates: true, idempotent: true });
     return createMMKV({
-      id: `${name}-${userId}`,
+      id: `${name}-${lock.id}`,
       path: decodeURIComponent(folder.uri.replace(/^file:\/\/|\/$/g, '')),
-      encryptionKey,
+      encryptionKey: lock.encryptionKey,
       encryptionType: 'AES-256',
       recoveryStrategy: 'recover-on-error',
     });
@@ -89,12 +106,13 @@ export async function openAccountStorage(
     },
     async wipe() {
       isWiped = true;
-      for (const store of [kept, cache]) {
-        store.clearAll();
-        deleteMMKV(store.id);
-      }
-      erase(keptFolder, cacheFolder);
-      await secrets.remove(keyName);
+      kept.clearAll();
+      cache.clearAll();
+      const scratch = SCRATCH_FOLDERS.map(
+        name => new Directory(Paths.cache, name),
+      );
+      erase(keptFolder, cacheFolder, ...scratch);
+      await secrets.remove(lockName);
     },
   };
 }

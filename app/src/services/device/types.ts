@@ -7,6 +7,8 @@ export interface LocalFile {
   uri: string;
   name: string;
   mimeType: string;
+  /** In bytes, where the picker knows it. */
+  size?: number;
   blob?: Blob;
 }
 

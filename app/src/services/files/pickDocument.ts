@@ -8,6 +8,12 @@ export async function pickDocument(): Promise<Picked> {
   });
   const asset = assets?.[0];
   if (!asset) return { status: 'cancelled' };
-  const { uri, name, mimeType = 'application/octet-stream', file } = asset;
-  return { status: 'picked', file: { uri, name, mimeType, blob: file } };
+  const {
+    uri,
+    name,
+    size,
+    mimeType = 'application/octet-stream',
+    file,
+  } = asset;
+  return { status: 'picked', file: { uri, name, mimeType, size, blob: file } };
 }

@@ -37,6 +37,7 @@ export async function pickPhoto({
     uri: asset.uri,
     name: asset.fileName ?? 'photo.jpg',
     mimeType: asset.mimeType ?? 'image/jpeg',
+    size: asset.fileSize,
     blob: asset.file,
   };
   // What the device cannot decode, such as HEIC in most browsers, the server judges.

@@ -200,6 +200,7 @@ export class Outbox<Services extends OutboxHost> {
     file?: LocalFile | null,
   ): Pick<StoredItem, 'attachment' | 'uploaded'> {
     if (!file) return { attachment: null, uploaded: null };
+    this.services().api.checkSize(file);
     const { name, mimeType } = file;
     const key = this.device.uuid();
     return { attachment: { key, name, mimeType }, uploaded: null };

@@ -1,5 +1,9 @@
 /* eslint-disable @typescript-eslint/no-require-imports */
 
+// Unlike Node's, a phone's FormData takes a file by its `uri`.
+globalThis.FormData =
+  require('react-native/Libraries/Network/FormData').default;
+
 // Under Jest, MMKV swaps in its own in-memory version, but still imports Nitro.
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
 

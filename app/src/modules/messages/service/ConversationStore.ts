@@ -104,8 +104,12 @@ export class ConversationStore {
       if ((this.lastHeardOf.get(id) ?? 0) < askedAt) this.forget(id);
     }
     this.hasBeenListed = true;
-    this.writer.saveSoon(LISTED, () => true);
     this.announce();
+
+    // Rows are saved as they change, which is not enough once the cache was emptied for room.
+    if ((await this.shelf.get(LISTED)) !== null) return;
+    this.byId.forEach(conversation => this.save(conversation));
+    this.writer.saveSoon(LISTED, () => true);
   }
 
   private accept(record: Conversation, moment: number): void {
@@ -132,7 +136,11 @@ export class ConversationStore {
     const stored = replaceEqualDeep(known, conversation);
     if (stored === known) return;
     this.remember(stored);
-    this.writer.saveSoon(PREFIX + stored.id, () => stored);
+    this.save(stored);
+  }
+
+  private save(conversation: Conversation): void {
+    this.writer.saveSoon(PREFIX + conversation.id, () => conversation);
   }
 
   private remember(conversation: Conversation): void {
