@@ -19,13 +19,15 @@ export function AlertSummary({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation('alerts');
   const dates = useDates();
   const nameOf = usePersonName();
+  const when = (moment: string): string =>
+    [...new Set([dates.recent(moment), dates.time(moment)])].join(' ');
   const tone = statusTones[alert.status];
   return (
     <Stack>
       <AuthorLine
         name={nameOf(alert.author)}
         photoUrl={alert.author.photoUrl}
-        detail={`${dates.dateTime(alert.createdAt)} · ${t(`audience.${alert.audience}`)}`}
+        detail={`${when(alert.createdAt)} · ${t(`audience.${alert.audience}`)}`}
       />
       <Inline>
         <Icon
@@ -40,8 +42,8 @@ export function AlertSummary({ alert }: { alert: Alert }): ReactElement {
       {alert.raisedAt ? (
         <Text variant="smallStrong" color="warning">
           {t('detail.late', {
-            raised: dates.dateTime(alert.raisedAt),
-            arrived: dates.dateTime(alert.createdAt),
+            raised: when(alert.raisedAt),
+            arrived: when(alert.createdAt),
           })}
         </Text>
       ) : null}

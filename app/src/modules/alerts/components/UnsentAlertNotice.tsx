@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Announcer,
   Button,
   Divider,
   Icon,
   Inline,
   Stack,
   Text,
+  useAnnouncement,
   useSheets,
   useToast,
 } from '~/common/ui';
@@ -44,6 +44,7 @@ export function UnsentAlertNotice({
   const told = t(
     item.mayHaveArrived ? 'unsent.unconfirmed' : 'unsent.nobodyTold',
   );
+  useAnnouncement(`${reason} ${told}`);
 
   const cancel = useAttempt(async () => {
     const question = {
@@ -68,7 +69,6 @@ export function UnsentAlertNotice({
   return (
     <>
       <Stack padded style={styles.notice}>
-        <Announcer text={`${reason} ${told}`} />
         <Inline style={styles.heading}>
           <Icon
             name={refusal ? 'error-outline' : 'schedule-send'}
@@ -84,7 +84,7 @@ export function UnsentAlertNotice({
             })}
           </Text>
         </Inline>
-        <Stack gap="xs">
+        <Stack gap="xs" role="alert" aria-live="assertive">
           <Text variant="bodyStrong">{reason}</Text>
           <Text>{told}</Text>
         </Stack>

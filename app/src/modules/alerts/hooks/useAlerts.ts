@@ -22,6 +22,5 @@ export function useAlerts(
       }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
-    staleTime: 0,
   });
 }

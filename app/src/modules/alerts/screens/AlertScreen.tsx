@@ -2,6 +2,7 @@ import type { Alert } from '@doorstep/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '~/common/routes';
 import {
   Button,
@@ -66,7 +67,11 @@ export function AlertScreen({ route }: ScreenProps<'Alert'>): ReactElement {
                 <LinkedText>{alert.description}</LinkedText>
               ) : null}
               {alert.photoUrl ? (
-                <Photo url={alert.photoUrl} label={t('detail.photo')} />
+                <Photo
+                  url={alert.photoUrl}
+                  label={t('detail.photo')}
+                  style={styles.photo}
+                />
               ) : null}
               {alert.note ? <ReferentNote note={alert.note} /> : null}
               {alert.authorId !== me.id && !alert.author.deleted && (
@@ -86,3 +91,6 @@ export function AlertScreen({ route }: ScreenProps<'Alert'>): ReactElement {
     </ScrollScreen>
   );
 }
+
+// Low enough to leave a referent's buttons in view. A tap enlarges it.
+const styles = StyleSheet.create({ photo: { width: 200 } });

@@ -3,8 +3,9 @@ import {
   alertInput,
   type AlertInput,
 } from '@doorstep/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import type { ScreenProps } from '~/common/routes';
 import {
   Banner,
@@ -13,7 +14,7 @@ import {
   FormField,
   FormSubmit,
   PhotoField,
-  ScrollScreen,
+  Screen,
   useDraftForm,
   useToast,
 } from '~/common/ui';
@@ -47,6 +48,15 @@ export function RaiseAlertScreen({
   );
   const hasReferent = community.referentCount > 0;
 
+  // Continue is always in reach, so the choice that it refuses may be out of view.
+  const scroller = useRef<ScrollView>(null);
+  const { errors, submitCount } = form.formState;
+  const fault = errors.category ? 'category' : errors.audience && 'audience';
+  useEffect(() => {
+    if (fault === 'category') scroller.current?.scrollTo({ y: 0 });
+    if (fault === 'audience') scroller.current?.scrollToEnd();
+  }, [fault, submitCount]);
+
   const submit = form.submitWith(async alert => {
     if (alert.audience === 'referent' && !hasReferent) {
       form.setError('audience', { message: t('form.noReferent') });
@@ -65,53 +75,59 @@ export function RaiseAlertScreen({
   });
 
   return (
-    <ScrollScreen title={t('raise')} subtitle={community.name}>
-      <Banner
-        tone="danger"
-        title={t('emergency.title')}
-        message={t('emergency.message')}>
-        <CallButton number={community.emergencyNumber} />
-      </Banner>
-      <FormChoice
-        form={form}
-        name="category"
-        label={t('form.category')}
-        options={alertCategories.map(value => ({
-          value,
-          label: t(`category.${value}`),
-          icon: categoryIcons[value],
-        }))}
-      />
-      <FormField
-        form={form}
-        name="description"
-        label={t('form.description')}
-        placeholder={t('form.descriptionExample')}
-        optional
-        multiline
-      />
-      <PhotoField photo={photo} onChange={setPhoto} />
-      <Divider />
-      <FormChoice
-        form={form}
-        name="audience"
-        label={t('form.audience')}
-        options={[
-          { value: 'all', label: t('audience.all'), hint: t('form.allHint') },
-          {
-            value: 'referent',
-            label: t('audience.referent'),
-            hint: t(hasReferent ? 'form.referentHint' : 'form.noReferent'),
-            disabled: !hasReferent,
-          },
-        ]}
-      />
-      <FormSubmit
-        form={form}
-        tone="danger"
-        label={t('form.continue')}
-        onPress={submit}
-      />
-    </ScrollScreen>
+    <Screen
+      title={t('raise')}
+      subtitle={community.name}
+      footer={
+        <FormSubmit
+          form={form}
+          tone="danger"
+          label={t('form.continue')}
+          onPress={submit}
+        />
+      }>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <Banner
+          tone="danger"
+          title={t('emergency.title')}
+          message={t('emergency.message')}>
+          <CallButton number={community.emergencyNumber} />
+        </Banner>
+        <FormChoice
+          form={form}
+          name="category"
+          label={t('form.category')}
+          options={alertCategories.map(value => ({
+            value,
+            label: t(`category.${value}`),
+            icon: categoryIcons[value],
+          }))}
+        />
+        <FormField
+          form={form}
+          name="description"
+          label={t('form.description')}
+          placeholder={t('form.descriptionExample')}
+          optional
+          multiline
+        />
+        <PhotoField photo={photo} onChange={setPhoto} />
+        <Divider />
+        <FormChoice
+          form={form}
+          name="audience"
+          label={t('form.audience')}
+          options={[
+            { value: 'all', label: t('audience.all'), hint: t('form.allHint') },
+            {
+              value: 'referent',
+              label: t('audience.referent'),
+              hint: t(hasReferent ? 'form.referentHint' : 'form.noReferent'),
+              disabled: !hasReferent,
+            },
+          ]}
+        />
+      </ScrollView>
+    </Screen>
   );
 }
