@@ -1,8 +1,12 @@
 import { existsSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { HostError } from '../platform/host-error';
+import type { Context } from '../platform/context';
+import { HostError, reasonOf } from '../platform/host-error';
+import { newId } from '../platform/ids';
 import type { ContextOptions } from '../platform/open';
+import { scratchFolder } from '../platform/store/scratch';
 import { type RunningServer, startServer } from '../server';
 import { type ListenOptions, settingsFor } from './options';
 
@@ -28,6 +32,22 @@ export async function runServer(
   };
   for (const signal of signals) process.on(signal, stop);
   return server;
+}
+
+/** A wrong key or bucket shows now, and not at the first upload. */
+async function checkStore({ settings, store }: Context): Promise<void> {
+  const key = newId();
+  const path = join(scratchFolder(settings), key);
+  try {
+    await writeFile(path, 'Doorstep checks that it can store files.');
+    await store.put(key, path);
+    await store.remove(key);
+  } catch (error) {
+    // Messages and alerts work without it, so the server runs on.
+    console.error(
+      `warning: uploads will fail, as ${reasonOf(error)}. Check the S3_ settings.`,
+    );
+  }
 }
 
 export async function serve(options: ListenOptions): Promise<void> {
@@ -60,4 +80,5 @@ export async function serve(options: ListenOptions): Promise<void> {
     );
   }
   console.log(lines.join('\n'));
+  if (settings.s3) await checkStore(ctx);
 }

@@ -1,4 +1,4 @@
-const PATIENCE_MS = 15_000;
+const PATIENCE_MS = 30_000;
 
 /** Things that arrive by themselves, which a test waits for without sleeping. */
 export class Arrivals<Item> {
@@ -11,8 +11,19 @@ export class Arrivals<Item> {
     for (const check of this.#waiting) check();
   }
 
-  /** The oldest match that no earlier call has returned. */
+  /** The oldest match that no earlier call to `take` has returned. */
   take(what: string, matches: (item: Item) => boolean): Promise<Item> {
+    return this.find(what, (item, at) => {
+      if (this.#taken.has(at) || !matches(item)) return false;
+      this.#taken.add(at);
+      return true;
+    });
+  }
+
+  find(
+    what: string,
+    matches: (item: Item, at: number) => boolean,
+  ): Promise<Item> {
     const missing = new Error(`No ${what} arrived`);
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
@@ -20,11 +31,8 @@ export class Arrivals<Item> {
         reject(missing);
       }, PATIENCE_MS);
       const check = (): void => {
-        const at = this.all.findIndex(
-          (item, index) => !this.#taken.has(index) && matches(item),
-        );
+        const at = this.all.findIndex(matches);
         if (at < 0) return;
-        this.#taken.add(at);
         this.#waiting.delete(check);
         clearTimeout(timer);
         resolve(this.all[at] as Item);

@@ -6,3 +6,4 @@ export { type CaughtMail, Mailbox } from './mailbox';
 export { makePdf, makePhoto, type TestCommunity, TestPerson } from './makers';
 export { startTestServer, TestServer, type TestServerOptions } from './server';
 export { TestSocket } from './socket';
+export { dumpDatabase } from './dump';

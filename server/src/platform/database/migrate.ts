@@ -43,12 +43,25 @@ export async function applyMigrations(
   }
 }
 
+async function refuseNarrowEncoding(db: Db): Promise<void> {
+  const { rows } = await sql<{
+    name: string;
+  }>`select current_setting('server_encoding') as name`.execute(db);
+  const name = rows[0]?.name;
+  if (name !== 'UTF8' && name !== 'SQL_ASCII') {
+    throw new HostError(
+      `The database's encoding is ${name}, which cannot hold every message. Create it with "createdb --encoding UTF8 --template template0".`,
+    );
+  }
+}
+
 /** All pending migrations are applied, or none. */
 export async function migrate(
   db: Db,
   isPostgres: boolean,
   wanted: Migrations = migrations,
 ): Promise<void> {
+  if (isPostgres) await refuseNarrowEncoding(db);
   await db.transaction().execute(async trx => {
     await lockSchema(trx, isPostgres);
     await applyMigrations(trx, wanted);

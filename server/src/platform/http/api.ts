@@ -46,6 +46,15 @@ function guard(
   };
 }
 
+/** React Native percent-encodes a file's name. Browsers leave "100%" as it is. */
+function decodedName(name: string): string {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
 async function incomingFile(request: FastifyRequest): Promise<IncomingFile> {
   const envelopeBytes = 64 << 10;
   const length = Number(request.headers['content-length']);
@@ -56,7 +65,7 @@ async function incomingFile(request: FastifyRequest): Promise<IncomingFile> {
   }
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== 'file') throw invalidField('file', 'required');
-  return { name: part.filename, content: part.file };
+  return { name: decodedName(part.filename), content: part.file };
 }
 
 function checkedParams(request: FastifyRequest): Record<string, string> {

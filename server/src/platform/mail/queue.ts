@@ -9,6 +9,7 @@ import type { Log } from '../log';
 import { Semaphore } from '../semaphore';
 import {
   isRejectedRecipient,
+  isServerDown,
   type Mail,
   type MailTransport,
   SMTP_CONNECTIONS,
@@ -95,8 +96,11 @@ export class MailQueue {
       this.#wokenAgain = false;
       let rows = await this.#claim(1);
       if (rows.length === 0) rows = await this.#claim(0);
-      if (rows.length > 0) this.#wokenAgain = true;
-      await Promise.all(rows.map(row => this.#send(transport, row)));
+      const answered = await Promise.all(
+        rows.map(row => this.#send(transport, row)),
+      );
+      // A dead mail server gets one small batch at each wake, not the whole queue.
+      if (answered.includes(true)) this.#wokenAgain = true;
     }
   }
 
@@ -119,7 +123,8 @@ export class MailQueue {
       .execute();
   }
 
-  async #send(transport: MailTransport, row: Row): Promise<void> {
+  /** False if the mail server is down. */
+  async #send(transport: MailTransport, row: Row): Promise<boolean> {
     try {
       if (row.expiresAt > this.clock.now()) {
         const content = JSON.parse(row.content) as Omit<Mail, 'to'>;
@@ -127,9 +132,13 @@ export class MailQueue {
       }
     } catch (err) {
       this.log.warn({ err }, 'A mail was not sent: try "doorstep test-mail"');
-      if (!isRejectedRecipient(err)) return this.#postpone(row);
+      if (!isRejectedRecipient(err)) {
+        await this.#postpone(row);
+        return !isServerDown(err);
+      }
     }
     await this.db.deleteFrom('mailQueue').where('id', '=', row.id).execute();
+    return true;
   }
 
   async #postpone({ id, attempts }: Row): Promise<void> {

@@ -43,6 +43,12 @@ export function smtpTransport(url: string, from: string): MailTransport {
   };
 }
 
+/** The failure is not about this mail: the next would meet it too. */
+export function isServerDown(error: unknown): boolean {
+  const { command } = error as Record<string, unknown>;
+  return command !== 'RCPT TO' && command !== 'DATA';
+}
+
 /** The mail server says that this recipient will never be accepted. */
 export function isRejectedRecipient(error: unknown): boolean {
   const { command, responseCode } = error as Record<string, unknown>;

@@ -1,0 +1,124 @@
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import {
+  postgresUrl,
+  startTestServer,
+  TestChat,
+  TestPerson,
+  type TestServer,
+} from '../../testing';
+
+test.runIf(!postgresUrl)(
+  'a second server on one SQLite folder is refused',
+  async () => {
+    const server = await startTestServer();
+    await expect(server.startPeer()).rejects.toThrow(
+      /Another Doorstep server is using/,
+    );
+    await server.restart();
+    await server.close();
+  },
+);
+
+describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
+  let one: TestServer;
+  let two: TestServer;
+  beforeAll(async () => {
+    one = await startTestServer();
+    two = await one.startPeer();
+  });
+  afterAll(() => one.close());
+
+  const onTwo = ({ token, id, email, displayName }: TestPerson) =>
+    new TestPerson(two.url, token, id, email, displayName);
+
+  async function pair() {
+    const home = await one.createCommunity();
+    const [ana, bob] = [
+      await home.addMember('Ana'),
+      await home.addMember('Bob'),
+    ];
+    const here = await TestChat.open(home.id, ana, bob);
+    const there = await TestChat.open(home.id, onTwo(bob), ana);
+    await there.say('Hello');
+    return { home, ana, bob, here, there };
+  }
+
+  test('messages cross in order, those larger than a NOTIFY too', async () => {
+    const { ana, here, there } = await pair();
+    const texts = [
+      'short',
+      '👩‍👩‍👧‍👦'.repeat(2000),
+      'x'.repeat(2000),
+      '😀'.repeat(2000),
+      'last',
+    ];
+    for (const text of texts) here.post(text);
+    for (const text of texts) {
+      const { message } = await there.socket.next(
+        'message',
+        frame => frame.message.senderId === ana.id,
+      );
+      expect(message.text).toBe(text);
+    }
+  });
+
+  test('a sign-out holds on both', async () => {
+    const { bob, there } = await pair();
+    await bob.call('signOut');
+    expect((await onTwo(bob).refusal('getMe')).status).toBe(401);
+    expect(await there.socket.closed).toBe(4401);
+  });
+
+  test('a removal holds on both', async () => {
+    const { home, bob, there } = await pair();
+    await home.referent.call('removeMember', {
+      params: { ...home.params, userId: bob.id },
+    });
+    expect((await there.refusal('Still here?')).code).toBe('not_a_member');
+    expect(
+      (await there.person.refusal('getCommunity', { params: home.params }))
+        .status,
+    ).toBe(404);
+  });
+
+  test('a block holds on both', async () => {
+    const { ana, bob, there } = await pair();
+    await ana.call('block', { params: { userId: bob.id } });
+    expect((await there.refusal('Hello?')).code).toBe('person_unavailable');
+  });
+
+  test('wrong codes add up across both', async () => {
+    const ana = await one.createPerson();
+    const codes = [];
+    for (let tries = 0; tries < 6; tries++) {
+      const refused = await (tries % 2 ? ana : onTwo(ana)).refusal(
+        'previewInvite',
+        { body: { code: 'ZZZZZZZZ' } },
+      );
+      codes.push(refused.code);
+    }
+    expect(codes).toEqual([...Array(5).fill('unknown'), 'locked']);
+  });
+
+  test('a server that loses its listening connection trusts no cache, then makes its apps catch up', async () => {
+    const { ana, bob, here, there } = await pair();
+    await sql`select pg_terminate_backend(pid) from pg_stat_activity
+      where query = 'listen doorstep_' || md5(current_schema())`.execute(
+      one.ctx.db,
+    );
+    await vi.waitFor(
+      () => expect(two.logs.join('')).toContain('cut off'),
+      10_000,
+    );
+    await bob.call('signOut');
+    expect((await onTwo(bob).refusal('getMe')).status).toBe(401);
+    expect(await here.socket.closed).toBe(1012);
+    await there.socket.closed;
+
+    await vi.waitFor(() => expect(two.ctx.bus.listening).toBe(true), 10_000);
+    const socket = await onTwo(ana).connect();
+    await ana.call('updateMe', { body: { displayName: 'Anna' } });
+    await socket.next('changed', frame => frame.topic === 'me');
+  });
+});

@@ -1,0 +1,139 @@
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { afterAll, expect, test } from 'vitest';
+import { HOUR, MINUTE, postgresUrl, startTestServer } from '../../testing';
+import { freePort } from '../../testing/process';
+import type { QueuedMail } from './queue';
+
+const server = await startTestServer({ mail: true });
+afterAll(() => server.close());
+const { mailbox } = server;
+
+const letter = (to: string, more = {}) => ({
+  to,
+  subject: 'Hello',
+  text: 'Hello',
+  ...more,
+});
+
+async function enqueue(...mails: QueuedMail[]) {
+  await server.ctx.transaction(tx => server.ctx.mail.enqueue(tx, mails));
+  await server.ctx.mail.flush();
+}
+
+async function whileRefusing(status: number, ...mails: QueuedMail[]) {
+  mailbox.refuseWith = status;
+  await enqueue(...mails);
+  mailbox.refuseWith = null;
+}
+
+test('a mail whose transaction is undone is never sent', async () => {
+  const undone = server.ctx.transaction(async tx => {
+    await server.ctx.mail.enqueue(tx, [letter('undone@example.org')]);
+    throw new Error('Undone');
+  });
+  await expect(undone).rejects.toThrow('Undone');
+  await server.runJobs();
+  expect(mailbox.to('undone@example.org')).toEqual([]);
+});
+
+test('a mail that fails is sent later, once, after a restart too', async () => {
+  await whileRefusing(451, letter('later@example.org'));
+  await server.restart();
+  expect(mailbox.to('later@example.org')).toEqual([]);
+  for (let hours = 0; hours < 2; hours++) {
+    server.clock.advance(HOUR);
+    await server.runJobs();
+  }
+  expect(mailbox.to('later@example.org')).toHaveLength(1);
+  expect(server.logs.join('')).not.toContain('later@');
+});
+
+test('one that has expired, or whose recipient does not exist, is dropped', async () => {
+  await whileRefusing(
+    451,
+    letter('stale@example.org', { expiresAt: server.clock.now() + MINUTE }),
+  );
+  await whileRefusing(550, letter('nobody@example.org'));
+  server.clock.advance(HOUR);
+  await server.runJobs();
+  expect([
+    ...mailbox.to('stale@example.org'),
+    ...mailbox.to('nobody@example.org'),
+  ]).toEqual([]);
+  expect(
+    await server.ctx.db.selectFrom('mailQueue').select('id').execute(),
+  ).toEqual([]);
+});
+
+test('urgent mail overtakes the rest', async () => {
+  const before = mailbox.all.length;
+  const digests = Array.from({ length: 12 }, (_, at) =>
+    letter(`digest${at}@example.org`),
+  );
+  await enqueue(...digests, letter('alert@example.org', { urgent: true }));
+  expect(mailbox.all[before]?.to).toBe('alert@example.org');
+  expect(mailbox.all).toHaveLength(before + 13);
+});
+
+test('typed text adds no header and no recipient', async () => {
+  await enqueue(
+    letter('ana@example.org', {
+      subject: 'Hi\r\nBcc: spy@example.org',
+      text: '<b>\n.\nQUIT',
+    }),
+  );
+  const mail = await mailbox.next('ana@example.org');
+  expect(mail.headers).not.toHaveProperty('bcc');
+  expect(mail.headers['content-type']).toContain('text/plain');
+  expect(mail.text.trim()).toBe('<b>\n.\nQUIT');
+});
+
+test('a mail server that never answers delays no call', async () => {
+  const silent = createServer().listen(0, '127.0.0.1');
+  await once(silent, 'listening');
+  const called = once(silent, 'connection');
+  const stuck = await startTestServer({
+    env: {
+      SMTP_URL: `smtp://127.0.0.1:${(silent.address() as AddressInfo).port}`,
+    },
+  });
+  await stuck
+    .client()
+    .call('requestLink', { body: { email: 'first@example.org' } });
+  const [connection] = await called;
+  await stuck
+    .client()
+    .call('requestLink', { body: { email: 'second@example.org' } });
+  expect(connection.destroyed).toBe(false);
+  expect(
+    await stuck.ctx.db.selectFrom('mailQueue').select('attempts').execute(),
+  ).toEqual([{ attempts: 0 }, { attempts: 0 }]);
+  silent.close();
+  connection.destroy();
+  await stuck.close();
+});
+
+test('a mail server that is down is not tried with the whole queue', async () => {
+  const SMTP_URL = `smtp://127.0.0.1:${await freePort()}`;
+  const cutOff = await startTestServer({ env: { SMTP_URL } });
+  const { transaction, mail, db } = cutOff.ctx;
+  const mails = Array.from({ length: 100 }, () => letter('ana@example.org'));
+  await transaction(tx => mail.enqueue(tx, mails));
+  await mail.flush();
+  const rows = await db.selectFrom('mailQueue').select('attempts').execute();
+  await cutOff.close();
+  expect(rows).toHaveLength(100);
+  expect(rows.filter(row => row.attempts > 0).length).toBeLessThan(20);
+});
+
+test.runIf(postgresUrl)('two servers send each mail once', async () => {
+  const peer = await server.startPeer();
+  await whileRefusing(
+    451,
+    ...Array.from({ length: 30 }, () => letter('shared@example.org')),
+  );
+  server.clock.advance(HOUR);
+  await Promise.all([server.runJobs(), peer.runJobs()]);
+  expect(mailbox.to('shared@example.org')).toHaveLength(30);
+});

@@ -1,0 +1,112 @@
+// The built command, run as a host runs it. `npm run build` comes first.
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { Environment } from '../platform/settings';
+import { Arrivals } from './arrivals';
+import { createTestDatabase } from './database';
+
+const COMMAND = fileURLToPath(
+  new URL('../../../dist/doorstep.js', import.meta.url),
+);
+
+export interface Outcome {
+  /** Null if a signal ended it. */
+  code: number | null;
+  stdout: string;
+  stderr: string;
+}
+
+export class Process {
+  readonly ended: Promise<Outcome>;
+  readonly #child: ChildProcess;
+  readonly #printed = new Arrivals<string>();
+
+  constructor(args: string[], env: Environment) {
+    const child = spawn(process.execPath, [COMMAND, ...args], { env });
+    const output = { stdout: '', stderr: '' };
+    child.stdout.on('data', text => this.#printed.add((output.stdout += text)));
+    child.stderr.on('data', text => (output.stderr += text));
+    this.ended = once(child, 'close').then(([code]) => ({ code, ...output }));
+    this.#child = child;
+  }
+
+  /** Waits until its output matches, and returns the first group. */
+  async prints(pattern: RegExp): Promise<string> {
+    const text = await Promise.race([
+      this.#printed.find(`output ${pattern}`, sofar => pattern.test(sofar)),
+      this.ended.then(({ stdout, stderr }) => {
+        if (!pattern.test(stdout)) throw new Error(`It ended: ${stderr}`);
+        return stdout;
+      }),
+    ]);
+    return pattern.exec(text)?.[1] ?? '';
+  }
+
+  url(): Promise<string> {
+    return this.prints(/running at (\S+)/);
+  }
+
+  kill(signal: NodeJS.Signals): Promise<Outcome> {
+    this.#child.kill(signal);
+    return this.ended;
+  }
+}
+
+/** A data folder and settings, with every process started on them. */
+export class Installation {
+  readonly #processes: Process[] = [];
+
+  private constructor(
+    readonly folder: string,
+    readonly env: Environment,
+    private readonly dropDatabase?: () => Promise<void>,
+  ) {}
+
+  /** On SQLite, or in a new schema of the PostgreSQL given. */
+  static async create(
+    postgresUrl: string | null,
+    env: Environment = {},
+  ): Promise<Installation> {
+    const database = postgresUrl ? await createTestDatabase(postgresUrl) : null;
+    return new Installation(
+      await mkdtemp(join(tmpdir(), 'doorstep-test-')),
+      { DATABASE_URL: database?.url, ...env },
+      database?.drop,
+    );
+  }
+
+  /** It does not exist until a command makes it. */
+  get dataDir(): string {
+    return join(this.folder, 'data');
+  }
+
+  start(args: string[], env: Environment = {}): Process {
+    const data = args.includes('--data') ? [] : ['--data', this.dataDir];
+    const started = new Process([...args, ...data], { ...this.env, ...env });
+    this.#processes.push(started);
+    return started;
+  }
+
+  run(args: string[], env?: Environment): Promise<Outcome> {
+    return this.start(args, env).ended;
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.#processes.map(each => each.kill('SIGKILL')));
+    await this.dropDatabase?.();
+    await rm(this.folder, { recursive: true, force: true });
+  }
+}
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
