@@ -152,7 +152,7 @@ test('requests come and go live, and an active alert raises a banner', async ({
   await referent.call('resolveHelp', { params: { requestId } });
   await expect(page.getByText('No news yet.')).toBeVisible();
 
-  await referent.call('createAlert', {
+  await referent.call('raiseAlert', {
     params,
     body: { clientId: randomUUID(), category: 'water_leak', audience: 'all' },
   });
@@ -161,7 +161,7 @@ test('requests come and go live, and an active alert raises a banner', async ({
   ).toBeVisible();
 });
 
-test('older items load as the list is scrolled', async ({
+test('older items load as the list is scrolled, and the tab leads back to the top', async ({
   community,
   open,
 }) => {
@@ -173,6 +173,10 @@ test('older items load as the list is scrolled', async ({
     await page.mouse.wheel(0, 1500);
     await expect(card(page, 'Notice 1')).toBeInViewport({ timeout: 500 });
   }).toPass();
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Raise alert' }),
+  ).toBeInViewport();
 });
 
 test('a referent posts news with a photo, edits it and hides it, as a member watches', async ({
@@ -251,6 +255,20 @@ test('an event in Paris on 28 March at 18:00 is still at 18:00 after three saves
       '28 Mar 2027, 18:00',
     );
   }
+});
+
+test('a news notification opens its item', async ({ community, open }) => {
+  const page = await open(await community.addMember('Ana'), '/info');
+  await expect
+    .poll(() => JSON.stringify(networkOf(page).frames))
+    .toContain('ready');
+  await post(community, { title: 'Water off', body: 'From 9 to 11' });
+  await page
+    .getByRole('status')
+    .getByRole('button', { name: /Water off/ })
+    .click();
+  await expectScreen(page, 'News');
+  await expect(page.getByRole('heading', { name: 'Water off' })).toBeVisible();
 });
 
 test('the detail shows the whole text, and leads to Message and Report', async ({
@@ -338,7 +356,9 @@ test('a feed that cannot be loaded offers Retry, and still offers Raise alert', 
   await page.getByRole('radio', { name: 'City' }).click();
   await expect(page.getByText('This could not be loaded')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Raise alert' })).toBeVisible();
-  await page.context().unroute('**/feed?*');
+  const again = page.waitForRequest('**/feed?*');
   await press(page, 'Retry');
+  await again;
+  await page.context().unroute('**/feed?*');
   await expect(page.getByText('No news yet.')).toBeVisible();
 });

@@ -11,7 +11,8 @@ body {
   color: var(--text);
   font:
     500 14px Roboto,
-    system-ui,
+    -apple-system,
+    Arial,
     sans-serif;
 }
 

@@ -75,8 +75,7 @@ export function newestFirst(a: FeedItem, b: FeedItem): number {
 const feedDetailRecord = feedItemRecord.shape({
   /** For community news: `eventStart` on its clocks, such as 2027-03-28T18:00. */
   eventLocalStart: out.stringOrNull,
-  /** Null for the editor's items. */
-  communityId: out.stringOrNull,
+  editedAt: out.timeOrNull,
 });
 export type FeedDetail = InferType<typeof feedDetailRecord>;
 

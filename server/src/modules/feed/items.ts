@@ -1,4 +1,5 @@
 import type { FeedDetail } from '@doorstep/contract';
+import { iso } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { flag } from '../../platform/database/columns';
 import type { Db, Tx } from '../../platform/database/database';
@@ -7,11 +8,7 @@ import { loadPerson } from '../accounts';
 import { announceChange } from '../communities';
 import { findReadable, type ReadableItem } from './access';
 import { toWallClock } from './eventTime';
-import { type ItemRow, toFeedItem } from './records';
-
-function communityOf(item: ItemRow): string | null {
-  return item.scope === 'community' ? item.scopeKey : null;
-}
+import { toFeedItem } from './records';
 
 export async function toDetail(
   db: Db,
@@ -20,7 +17,7 @@ export async function toDetail(
   const author = item.authorId ? await loadPerson(db, item.authorId) : null;
   return {
     ...toFeedItem(item, author),
-    communityId: communityOf(item),
+    editedAt: iso(item.editedAt),
     eventLocalStart:
       item.eventStart === null
         ? null
@@ -36,7 +33,8 @@ export async function describeItem(
   const { item } = (await findReadable(db, readerId, id)) ?? {};
   if (!item) return null;
   const { authorId, title, body: text, imageUrl: photoUrl } = item;
-  return { authorId, communityId: communityOf(item), title, text, photoUrl };
+  const communityId = item.scope === 'community' ? item.scopeKey : null;
+  return { authorId, communityId, title, text, photoUrl };
 }
 
 /** Tells every community whose feed draws on these scope keys. */

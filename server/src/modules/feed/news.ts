@@ -118,6 +118,7 @@ export function replaceNews(
     const written = writtenColumns(userId, community, input);
     const changes = {
       ...written,
+      editedAt: ctx.clock.now(),
       imageBy: written.imageUrl === item.imageUrl ? item.imageBy : userId,
     };
     await attachFile(ctx, tx, { type: 'feed', id }, written.imageUrl, {

@@ -16,12 +16,14 @@ import { StartField } from './StartField';
 interface Props extends EditTarget {
   communityId: string;
   initial?: NewsInput;
+  editedAt?: string | null;
   attachment?: LocalFile | null;
 }
 
 export function NewsForm({
   communityId,
   initial,
+  editedAt,
   attachment = null,
   ...target
 }: Props): ReactElement {
@@ -30,11 +32,13 @@ export function NewsForm({
   const save = useSaveNews(communityId, target);
   const { form, clearDraft } = useDraftForm(
     newsInput,
+    // A draft of an older version must not undo what another referent saved since.
     communityKey(
       communityId,
       'feed',
       'form',
       target.itemId ?? target.unsentId ?? 'new',
+      editedAt,
     ),
     initial ?? { title: '' },
   );

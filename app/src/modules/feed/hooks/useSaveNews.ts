@@ -18,9 +18,7 @@ export function useSaveNews(communityId: string, target: EditTarget): SaveNews {
   return async (news, attachment) => {
     const { unsentId } = target;
     let itemId = target.itemId ?? null;
-    if (unsentId && itemId) {
-      await outbox.discard(unsentId);
-    } else if (unsentId) {
+    if (unsentId && !itemId) {
       const outcome = await outbox.edit(
         postNews,
         unsentId,
@@ -35,5 +33,7 @@ export function useSaveNews(communityId: string, target: EditTarget): SaveNews {
     if (itemId)
       await outbox.add(editNews, { communityId, itemId, news }, { attachment });
     else await outbox.add(postNews, { communityId, news }, { attachment });
+    // Last, as the attachment may be the earlier edit's copy.
+    if (unsentId && target.itemId) await outbox.discard(unsentId);
   };
 }

@@ -1,6 +1,11 @@
-import { feedFilters, type FeedFilter } from '@doorstep/contract';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import {
+  feedFilters,
+  type FeedFilter,
+  type FeedItem,
+} from '@doorstep/contract';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Chips,
@@ -26,9 +31,13 @@ export function FeedScreen(): ReactElement {
   const query = useFeed(community.id, filter);
   const items = usePageItems(query);
   const reader = isReferent ? 'referent' : 'member';
+  const list = useRef<FlashListRef<FeedItem>>(null);
+  useScrollToTop(list);
 
   function write(): void {
+    // The new post will be at the top of All.
     setFilter('all');
+    list.current?.scrollToTop();
     navigation.navigate('NewsForm');
   }
 
@@ -36,6 +45,7 @@ export function FeedScreen(): ReactElement {
     <>
       <List
         key={community.id}
+        ref={list}
         query={query}
         items={items}
         keyExtractor={item => item.id}

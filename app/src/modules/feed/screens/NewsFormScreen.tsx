@@ -52,13 +52,23 @@ function LatestVersion({ communityId, itemId }: Target): ReactElement {
 function StoredVersion({ communityId, itemId }: Target): ReactElement {
   const query = useFeedItem(communityId, itemId);
   // A saved copy may predate another referent's edit, which saving would undo.
-  if (query.isFetching && !query.isFetchedAfterMount) return <Loading />;
+  const [startedOutdated] = useState(query.isFetching);
+  if (startedOutdated && query.isFetching && !query.isFetchedAfterMount)
+    return <Loading />;
   return (
     <QueryView query={query}>
-      {({ title, body, imageUrl, place, eventLocalStart: eventStart }) => (
+      {({
+        title,
+        body,
+        imageUrl,
+        place,
+        editedAt,
+        eventLocalStart: eventStart,
+      }) => (
         <NewsForm
           communityId={communityId}
           itemId={itemId}
+          editedAt={editedAt}
           initial={{ title, body, imageUrl, place, eventStart }}
         />
       )}

@@ -24,7 +24,7 @@ export function DocumentViewer({
   const { t, i18n } = useTranslation(['info', 'common']);
   const { api, session } = useServices();
   const styles = useStyles();
-  const { page, inset, text, border } = useColors();
+  const { page, band, text, border } = useColors();
   const [stage, setStage] = useState<Stage>('opening');
   const offline = useIsOffline();
 
@@ -74,7 +74,7 @@ export function DocumentViewer({
             zoomOut: t('viewer.zoomOut'),
             page: t('viewer.page'),
           },
-          colors: { page, ground: inset, text, border },
+          colors: { page, ground: band, text, border },
         }}
       />
       {stage !== 'shown' && (

@@ -76,7 +76,9 @@ export function EntryForm({
         form={form}
         name="title"
         label={t('form.title')}
-        placeholder={t(`form.examples.${section}`)}
+        placeholder={t('form.forExample', {
+          example: t(`form.examples.${section}`),
+        })}
       />
       {extra === 'phone' && (
         <FormField

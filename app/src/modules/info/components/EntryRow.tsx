@@ -37,7 +37,7 @@ export function EntryRow({
     unsent?.item.state === 'sending' ? unsent.item.progress : null;
 
   async function call(number: string): Promise<void> {
-    if (!(await openExternal(dialLink(number)))) toast(t('cannotOpen'));
+    if (!(await openExternal(dialLink(number)))) toast(t('cannotCall'));
   }
 
   return (

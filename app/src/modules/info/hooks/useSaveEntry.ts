@@ -19,26 +19,28 @@ export function useSaveEntry(
       await outbox.add(addEntry, { communityId, entry }, { attachment });
       return;
     }
-    let entryId: string | null = shown.id;
-    if (shown.unsent?.change === 'add') {
+    const { id, unsent } = shown;
+    let entryId = id;
+    if (unsent?.change === 'add') {
       const outcome = await outbox.edit(
         addEntry,
-        shown.id,
+        id,
         { communityId, entry },
         { attachment },
       );
       if (outcome === 'edited') return;
-      entryId = (
-        await api.call('getReceipt', { params: { clientId: shown.id } })
-      ).id;
-    } else if (shown.unsent) {
-      await outbox.discard(shown.unsent.item.clientId);
+      const receipt = await api.call('getReceipt', {
+        params: { clientId: id },
+      });
+      entryId = receipt.id ?? id;
     }
-    if (entryId)
-      await outbox.add(
-        editEntry,
-        { communityId, entryId, entry },
-        { attachment },
-      );
+    await outbox.add(
+      editEntry,
+      { communityId, entryId, entry },
+      { attachment },
+    );
+    // Last, as the attachment may be the earlier item's copy.
+    if (unsent && unsent.change !== 'add')
+      await outbox.discard(unsent.item.clientId);
   };
 }

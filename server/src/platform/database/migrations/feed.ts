@@ -16,6 +16,7 @@ export const createFeed: Migration = async ({ schema }) => {
     .addColumn('hidden', 'integer', required)
     .addColumn('authorId', 'text', column => column.references('users.id'))
     .addColumn('clientId', 'text')
+    .addColumn('editedAt', 'integer')
     .addColumn('updatedBy', 'text')
     .addColumn('imageBy', 'text')
     .addColumn('country', 'text')

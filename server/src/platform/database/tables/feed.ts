@@ -19,6 +19,7 @@ export interface FeedTables {
     // For community news alone. Any referent may edit it.
     authorId: string | null;
     clientId: string | null;
+    editedAt: number | null;
     updatedBy: string | null;
     imageBy: string | null;
 
