@@ -106,6 +106,23 @@ test('a membership changes only in what is given, and only in that community', a
   ).toBeNull();
 });
 
+test('neighbours hear of a new unit, and not of a notification toggle', async () => {
+  const { referent, params, addMember } = await server.createCommunity();
+  const socket = await (await addMember()).connect();
+  await referent.call('updateMembership', {
+    params,
+    body: { notifyHelp: false },
+  });
+  await referent.call('updateMembership', {
+    params,
+    body: { unitLabel: '1A' },
+  });
+  await socket.settle();
+  expect(
+    socket.framesOf('changed').filter(({ topic }) => topic === 'directory'),
+  ).toHaveLength(1);
+});
+
 test('Admin lists hidden members too, by name, without addresses', async () => {
   const home = await server.createCommunity();
   const { params, referent } = home;

@@ -60,6 +60,7 @@ async function save(
   kind: MembershipChange['kind'],
   before: MembershipRow | undefined,
   after: MembershipRow,
+  isPrivate = false,
 ): Promise<MembershipRow> {
   const { communityId, userId } = after;
   const { displayName } = await loadPerson(tx, userId);
@@ -87,7 +88,7 @@ async function save(
   if (before?.role === 'referent' || row.role === 'referent') {
     if (kind !== 'details') announceChange(ctx, tx, communityId, 'communities');
   }
-  announceChange(ctx, tx, communityId, 'directory');
+  if (!isPrivate) announceChange(ctx, tx, communityId, 'directory');
   for (const module of ctx.modules) {
     await module.membershipChanged?.(ctx, tx, { communityId, userId, kind });
   }
@@ -181,7 +182,12 @@ export async function updateMemberDetails(
   details: MemberDetails,
 ): Promise<MembershipRow> {
   const before = await lockMembership(tx, userId, communityId);
-  return save(ctx, tx, 'details', before, withDetails(before, details));
+  const names = Object.keys(details);
+  // Notification toggles give the neighbours nothing to fetch again.
+  const isPrivate =
+    names.length > 0 && names.every(name => name.startsWith('notify'));
+  const after = withDetails(before, details);
+  return save(ctx, tx, 'details', before, after, isPrivate);
 }
 
 /** Refuses with a 404 unless the person is an active member. */
