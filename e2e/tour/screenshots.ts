@@ -17,6 +17,7 @@ const looks = [
   ['320-dark', small, 'dark', 100],
   ['320-large-text', small, 'dark', 200],
 ] as const;
+// LOOKS=390-light,390-dark takes only those.
 const wanted = process.env.LOOKS?.split(',');
 
 /** Writes screenshots/<look>/<name>.png. */
@@ -51,7 +52,8 @@ for (const stop of stops) {
       stop.viewer === 'referent'
         ? community.referent
         : await community.addMember('Ana');
-    await photograph(await open(viewer, stop.path), `${stop.name}-empty`);
+    const firstVisit = await open(viewer, stop.path, { permissions: [] });
+    await photograph(firstVisit, `${stop.name}-empty`);
 
     const page = await open(viewer, '/manifest.webmanifest');
     await page.route(/\/api\/v1\/(communities\/|conversations)/, route =>

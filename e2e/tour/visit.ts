@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type CDPSession, type Page } from '@playwright/test';
 
 import { addSampleBuilding } from '../../server/src/cli/sample';
 import { startSession } from '../../server/src/modules/accounts';
@@ -92,10 +92,14 @@ export async function arrive(page: Page, stop: Stop): Promise<void> {
   await settle(page);
 }
 
-/** As a browser's own text size setting does. */
+const sessions = new WeakMap<Page, CDPSession>();
+
+/** Changes the browser's own text size setting. */
 export async function setTextSize(page: Page, percent: number): Promise<void> {
-  await page.evaluate(
-    size => (document.documentElement.style.fontSize = size),
-    `${percent}%`,
-  );
+  const session =
+    sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, session);
+  const points = (16 * percent) / 100;
+  await session.send('Page.setFontSizes', { fontSizes: { standard: points } });
+  await expect(page.locator('html')).toHaveCSS('font-size', `${points}px`);
 }

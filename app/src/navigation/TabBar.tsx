@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TabParams } from '~/common/routes';
 import { Count, Icon, Tappable, Text, type IconName } from '~/common/ui';
+import { useHelpBadge } from '~/modules/help';
+import { useUnreadHere } from '~/modules/messages';
 import { defineStyles, size, type ColorName } from '~/styles';
-import { useTabCounts } from './tabContents';
 
 const icons: Record<keyof TabParams, IconName> = {
   Feed: 'home',
@@ -23,7 +24,12 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const counts = useTabCounts();
+  const counts = {
+    Feed: 0,
+    Help: useHelpBadge(),
+    Info: 0,
+    Messages: useUnreadHere(),
+  };
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -31,7 +37,7 @@ export function TabBar({
         const selected = index === state.index;
         const color = inkOf(selected);
         const tab = t(`tabs.${name}`);
-        const count = counts[name] ?? 0;
+        const count = counts[name];
         return (
           <Tappable
             key={route.key}
@@ -92,8 +98,8 @@ const useStyles = defineStyles(colors => ({
   },
   count: {
     position: 'absolute',
-    top: -5,
-    left: 16,
+    top: -6,
+    left: 20,
     width: 48,
     alignItems: 'flex-start',
   },

@@ -6,7 +6,6 @@ import type { TabParams } from '~/common/routes';
 import { CrashBoundary, IconButton, TitleBar } from '~/common/ui';
 import { useCommunityPicker } from '~/modules/communities';
 import { useUnreadByCommunity } from '~/modules/messages';
-import { ReachBanners } from '~/modules/notifications';
 import { useActiveCommunity } from '~/services';
 import { LinkParams } from './LinkParams';
 
@@ -43,7 +42,6 @@ export function TabFrame({
           </>
         }
       />
-      {name === 'Feed' && <ReachBanners />}
       <View style={styles.fill}>
         <LinkParams>
           <CrashBoundary key={community.id}>{children}</CrashBoundary>

@@ -1,13 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabParams } from '~/common/routes';
+import { FeedScreen } from '~/modules/feed';
+import { HelpScreen } from '~/modules/help';
+import { InfoScreen } from '~/modules/info';
+import { MessagesScreen } from '~/modules/messages';
 import { TabBar } from './TabBar';
-import { tabContents } from './tabContents';
 import { TabFrame } from './TabFrame';
 
 const Tab = createBottomTabNavigator<TabParams>();
-const names = Object.keys(tabContents) as (keyof TabParams)[];
+
+const contents: Record<keyof TabParams, ComponentType> = {
+  Feed: FeedScreen,
+  Help: HelpScreen,
+  Info: InfoScreen,
+  Messages: MessagesScreen,
+};
+const names = Object.keys(contents) as (keyof TabParams)[];
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +31,7 @@ export function Tabs(): ReactElement {
         <Tab.Screen
           key={name}
           name={name}
-          component={tabContents[name]}
+          component={contents[name]}
           options={{ title: t(`tabs.${name}`) }}
         />
       ))}

@@ -1,36 +1,21 @@
 import type { ComponentType } from 'react';
 import type { ScreenName, ScreenProps } from '~/common/routes';
 import * as accounts from '~/modules/accounts';
+import * as alerts from '~/modules/alerts';
 import * as communities from '~/modules/communities';
-import * as settings from '~/modules/settings';
-
-// feed, info
-import { FeedItemScreen, NewsFormScreen } from '~/modules/feed';
-import { DocumentScreen, InfoFormScreen } from '~/modules/info';
-
-// help, services
-import { AskScreen, EditRequestScreen, RequestScreen } from '~/modules/help';
-import { ServicesScreen } from '~/modules/services';
-
-// directory, messages, notifications
 import * as directory from '~/modules/directory';
+import * as feed from '~/modules/feed';
+import * as help from '~/modules/help';
+import * as info from '~/modules/info';
 import * as messages from '~/modules/messages';
+import * as moderation from '~/modules/moderation';
 import * as notifications from '~/modules/notifications';
-
-// alerts, moderation
-import { AlertScreen, AlertsScreen, RaiseAlertScreen } from '~/modules/alerts';
-import {
-  AdminScreen,
-  CodesScreen,
-  MembersScreen,
-  ReportScreen,
-  ReportsScreen,
-} from '~/modules/moderation';
-
+import * as services from '~/modules/services';
+import * as settings from '~/modules/settings';
 import { Tabs } from './Tabs';
 
 export const screens: {
-  [Name in ScreenName]?: ComponentType<ScreenProps<Name>>;
+  [Name in ScreenName]: ComponentType<ScreenProps<Name>>;
 } = {
   Tabs,
 
@@ -48,19 +33,16 @@ export const screens: {
   Settings: settings.SettingsScreen,
   DeleteAccount: settings.DeleteAccountScreen,
 
-  // feed, info
-  FeedItem: FeedItemScreen,
-  NewsForm: NewsFormScreen,
-  InfoForm: InfoFormScreen,
-  Document: DocumentScreen,
+  FeedItem: feed.FeedItemScreen,
+  NewsForm: feed.NewsFormScreen,
+  InfoForm: info.InfoFormScreen,
+  Document: info.DocumentScreen,
 
-  // help, services
-  HelpNew: AskScreen,
-  HelpRequest: RequestScreen,
-  HelpEdit: EditRequestScreen,
-  Services: ServicesScreen,
+  HelpNew: help.AskScreen,
+  HelpRequest: help.RequestScreen,
+  HelpEdit: help.EditRequestScreen,
+  Services: services.ServicesScreen,
 
-  // directory, messages, notifications
   Directory: directory.DirectoryScreen,
   Neighbour: directory.NeighbourScreen,
   Blocked: directory.BlockedScreen,
@@ -69,13 +51,12 @@ export const screens: {
   PastThreads: messages.PastThreadsScreen,
   Unsubscribe: notifications.UnsubscribeScreen,
 
-  // alerts, moderation
-  Alerts: AlertsScreen,
-  AlertNew: RaiseAlertScreen,
-  Alert: AlertScreen,
-  Admin: AdminScreen,
-  AdminCodes: CodesScreen,
-  AdminMembers: MembersScreen,
-  AdminReports: ReportsScreen,
-  Report: ReportScreen,
+  Alerts: alerts.AlertsScreen,
+  AlertNew: alerts.RaiseAlertScreen,
+  Alert: alerts.AlertScreen,
+  Admin: moderation.AdminScreen,
+  AdminCodes: moderation.CodesScreen,
+  AdminMembers: moderation.MembersScreen,
+  AdminReports: moderation.ReportsScreen,
+  Report: moderation.ReportScreen,
 };

@@ -7,3 +7,4 @@ export {
   typography,
   type TextVariant,
 } from './typography';
+export { useIsCramped } from './useIsCramped';

@@ -12,3 +12,6 @@ export const size = {
   /** The centred column on a wide screen. */
   column: 680,
 } as const;
+
+/** The width, in multiples of the body text size, under which long words start to break. */
+export const crampedBelowEms = 13;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { size, space, useColors } from '~/styles';
+import { size, space, useColors, useIsCramped } from '~/styles';
 import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { Icon, type IconName } from '../icons/Icon';
@@ -36,14 +36,17 @@ export function Banner({
   const { t } = useTranslation();
   const { ink, wash } = tones[tone];
   const backgroundColor = useColors()[wash];
+  const cramped = useIsCramped();
   useAnnouncement(announced ? message : null);
   const content = (
     <>
-      <Icon
-        name={icon ?? (tone === 'danger' ? 'error-outline' : 'info-outline')}
-        size={20}
-        color={ink}
-      />
+      {!cramped && (
+        <Icon
+          name={icon ?? (tone === 'danger' ? 'error-outline' : 'info-outline')}
+          size={20}
+          color={ink}
+        />
+      )}
       <View style={styles.body}>
         <View {...(announced && spokenAtOnce)}>
           {title ? (

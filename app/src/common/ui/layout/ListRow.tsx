@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '~/styles';
+import { size, space, useIsCramped } from '~/styles';
 import { Tappable, type TappableProps } from '../buttons/Tappable';
 import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../typography/Text';
@@ -44,12 +44,15 @@ export function ListRow({
   ...control
 }: ListRowProps): ReactElement {
   const Frame = control.onPress ? Tappable : View;
+  const cramped = useIsCramped();
   const ink = control.disabled ? 'muted' : 'text';
   return (
     <View style={styles.line}>
       <Frame {...control} style={styles.row}>
         {leading ??
-          (icon && <Icon name={icon} color={danger ? 'danger' : 'muted'} />)}
+          (icon && !cramped && (
+            <Icon name={icon} color={danger ? 'danger' : 'muted'} />
+          ))}
         <View style={styles.words}>
           <Text
             variant={leading ? 'bodyStrong' : 'body'}

@@ -43,6 +43,9 @@ export function Sheet({ label, onClose, children }: Props): ReactElement {
           accessibilityLabel=""
           animationConfigs={opening}
           enablePanDownToClose
+          // Over-drag adds hidden padding, which a browser scrolls into view with the focus.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           maxDynamicContentSize={height - top - space.xxl}
           backgroundComponent={Ground}
           handleComponent={Grip}

@@ -13,7 +13,8 @@ export function usePhotoPicker({ square }: { square?: boolean } = {}): (
 
   return onPicked => {
     async function open(from: 'library' | 'camera'): Promise<void> {
-      const result = await pickPhoto({ from, square });
+      const result = await pickPhoto({ from, square }).catch(() => null);
+      if (!result) return toast(t(`photo.failed.${from}`), { tone: 'danger' });
       if (result.status === 'picked') onPicked(result.file);
       if (result.status === 'refused') toast(t(`photo.refused.${from}`));
     }

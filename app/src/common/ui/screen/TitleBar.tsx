@@ -31,6 +31,11 @@ export function TitleBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const titleVariant = leading
+    ? 'subheading'
+    : onBack && subtitle
+      ? 'heading'
+      : 'title';
   return (
     <View style={[styles.ground, { paddingTop: top }]}>
       <View style={[styles.bar, onBack && styles.withBack]}>
@@ -49,7 +54,7 @@ export function TitleBar({
           {leading ? <View style={styles.untouched}>{leading}</View> : null}
           <View style={[styles.words, styles.untouched]}>
             <Text
-              variant={leading ? 'subheading' : 'title'}
+              variant={titleVariant}
               heading={1}
               capped
               numberOfLines={subtitle ? 1 : 2}>

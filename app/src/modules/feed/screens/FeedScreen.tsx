@@ -17,6 +17,7 @@ import {
 } from '~/common/ui';
 import { ActiveAlertBanner, RaiseAlertButton } from '~/modules/alerts';
 import { RequestCard } from '~/modules/help';
+import { ReachBanners } from '~/modules/notifications';
 import { useActiveCommunity } from '~/services';
 import { NewsCard } from '../components/NewsCard';
 import { UnsentNews } from '../components/UnsentNews';
@@ -62,6 +63,7 @@ export function FeedScreen(): ReactElement {
           <>
             <ActiveAlertBanner />
             <RaiseAlertButton />
+            <ReachBanners />
             <Chips
               label={t('filter')}
               options={feedFilters.map(value => ({

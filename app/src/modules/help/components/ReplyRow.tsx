@@ -64,7 +64,7 @@ export function ReplyRow({
       {onMenu && (
         <View style={styles.menu}>
           <IconButton
-            icon="more-vert"
+            icon="more-horiz"
             color="muted"
             label={t('reply.menu', { name })}
             onPress={onMenu}

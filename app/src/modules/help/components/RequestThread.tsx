@@ -61,7 +61,7 @@ export function RequestThread({ request, query }: Props): ReactElement {
       title={t('request.title')}
       actions={
         <IconButton
-          icon="more-vert"
+          icon="more-horiz"
           label={t('request.menu')}
           onPress={actions.showRequestMenu}
         />

@@ -112,7 +112,7 @@ export function ThreadScreen({
       actions={
         !other.deleted && (
           <IconButton
-            icon="more-vert"
+            icon="more-horiz"
             label={t('thread.options')}
             onPress={showMenu}
           />
