@@ -1,4 +1,5 @@
-import { places } from '../app/src/navigation/places';
+import { createRequire } from 'node:module';
+
 import { expect, test } from './support';
 import { axeFaults, layoutFaults } from './tour/faults';
 import { stops } from './tour/stops';
@@ -9,6 +10,11 @@ import {
   setTextSize,
   settle,
 } from './tour/visit';
+
+// The app's workspace is CommonJS to Node.
+const { places }: typeof import('../app/src/navigation/places') = createRequire(
+  import.meta.url,
+)('../app/src/navigation/places');
 
 test.use({ serverOptions: { mail: true } });
 
