@@ -27,6 +27,8 @@ interface Fixtures {
   serverOptions: TestServerOptions;
   server: TestServer;
   community: TestCommunity;
+  /** Where `open` finds the app. */
+  origin: string;
   open: OpenDevice;
 }
 
@@ -71,21 +73,23 @@ export const test = base.extend<Fixtures>({
     await use(await server.createCommunity());
   },
 
-  async open({ browser, server }, use) {
+  origin: ({ server }, use) => use(server.url),
+
+  async open({ browser, origin }, use) {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
     await use(async (person, path = '/', options = {}) => {
       const context = await browser.newContext({
-        baseURL: server.url,
+        baseURL: origin,
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: 'Europe/Paris',
         permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
-        storageState: person ? signedInAs(person, server.url) : undefined,
+        storageState: person ? signedInAs(person, origin) : undefined,
         ...options,
       });
       contexts.push(context);
-      watchForFaults(context, server.url, faults);
+      watchForFaults(context, origin, faults);
       await new Network(context).attach();
       const page = await context.newPage();
       await page.goto(path);
