@@ -73,9 +73,6 @@ async function moveIn(page: Page, demo: Demo, name: string, email: string) {
   await press(page, 'Create account');
   await type(page, 'E-mail', email);
   await type(page, 'Password', password);
-  await press(page, 'Continue');
-  const mailed = new RegExp(`Mail to ${email}[^]*?^\\s*(\\d{8})$`, 'm');
-  await page.getByLabel('Code from the e-mail').fill(await demo.read(mailed));
   await press(page, 'Create account');
 
   const invitation = await demo.read(/join with the code (\w+)/);
