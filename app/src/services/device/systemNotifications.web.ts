@@ -15,7 +15,7 @@ const permission = async (): Promise<NotificationPermission> =>
 // Chrome on Android shows only a service worker's notifications, so the worker
 // shows them all, and passes taps back here.
 const worker = async (): Promise<ServiceWorkerRegistration | undefined> =>
-  navigator.serviceWorker?.getRegistration();
+  navigator.serviceWorker?.ready;
 
 export const systemNotifications: SystemNotifications = {
   permission,

@@ -93,12 +93,10 @@ test('a document keeps its name and size', async () => {
     mimeType: 'application/pdf',
     size: 9,
   };
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ ...file, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ ...file, lastModified: 0 }],
+  });
   expect(await pickDocument()).toEqual({ status: 'picked', file });
 });
 
