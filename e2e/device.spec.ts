@@ -135,7 +135,7 @@ test('a removal purges the community from the browser, except its threads', asyn
   });
 
   await expect.poll(() => stored(page)).not.toContain('Q4521Z');
-  await page.reload();
+  await page.goto(threadPath(community, community.referent));
   await expect(bubble(page, 'A private word')).toBeVisible();
   expect(await stored(page)).not.toContain('Q4521Z');
 });
