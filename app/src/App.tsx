@@ -1,10 +1,10 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '~/common/ui';
 import { applyLanguage, i18n } from '~/i18n';
 import {
   createDevice,

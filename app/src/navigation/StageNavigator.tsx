@@ -11,9 +11,8 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReducedMotion } from 'react-native-reanimated';
 import type { ScreenName, ScreenParams } from '~/common/routes';
-import { useSheets } from '~/common/ui';
+import { useReducedMotion, useSheets } from '~/common/ui';
 import { PushNotices } from '~/modules/notifications';
 import { useServices, useSession } from '~/services';
 import { linkingFor, routeForPath, stateForPath } from './links';

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { errorText } from '../states/errorText';
-import { Sheet } from './Sheet';
+import { Sheet } from '../motion/motion';
 import {
   MenuContent,
   QuestionContent,

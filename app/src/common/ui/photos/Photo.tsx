@@ -6,7 +6,7 @@ import { useFileSource } from '~/services';
 import { defineStyles, radius } from '~/styles';
 import { Tappable } from '../buttons/Tappable';
 import { Icon } from '../icons/Icon';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoViewer } from '../motion/motion';
 
 interface Props {
   url?: string | null;

@@ -1,9 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, space } from '~/styles';
 import { TitleBar, type TitleBarProps } from './TitleBar';

@@ -1,0 +1,3 @@
+export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
+export { useReducedMotion } from 'react-native-reanimated';
+export { PhotoViewer, Sheet } from './animatedParts';
