@@ -118,7 +118,7 @@ export function uploadedFile() {
 }
 
 export function webAddress() {
-  return requiredText(2000).matches(/^https?:\/\/[^\s/]+\S*$/i, {
+  return requiredText(2000).matches(/^https?:\/\/[^\s/]\S*$/i, {
     message: problem('webAddress'),
   });
 }
@@ -128,6 +128,7 @@ export function listOf<Item>(item: yup.ISchema<Item>, max: number) {
     .array(item)
     .typeError(invalid)
     .nonNullable(invalid)
+    .meta({ maxItems: max })
     .max(max, problem('tooMany', { max }));
 }
 

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 
+import { mostUnits } from '../text/characters';
 import type { Problem } from './problems';
 
 /** Problems are keyed by the field's path; the whole input's path is ''. */
@@ -13,8 +14,13 @@ function isObject(value: unknown): value is Record<string, unknown> {
 // yup's own casting turns numbers into text and throws on some keys, so the
 // little tidying that inputs need happens here and validation stays strict.
 function tidy(schema: yup.AnySchema, value: unknown): unknown {
-  if (typeof value === 'string' && schema.spec.meta?.trim) {
-    return value.trim() || (schema.spec.nullable ? null : '');
+  const { trim, maxCharacters, maxItems = Infinity } = schema.spec.meta ?? {};
+  // What is past a limit is cut to just past it. yup runs every check on every
+  // item, so a huge input would otherwise hold the server for seconds.
+  if (typeof value === 'string') {
+    const text = trim ? value.trim() : value;
+    if (trim && !text) return schema.spec.nullable ? null : '';
+    return maxCharacters ? text.slice(0, mostUnits(maxCharacters) + 1) : text;
   }
   if (schema instanceof yup.ObjectSchema && isObject(value)) {
     const known: Record<string, unknown> = {};
@@ -25,7 +31,9 @@ function tidy(schema: yup.AnySchema, value: unknown): unknown {
     return known;
   }
   if (schema instanceof yup.ArraySchema && Array.isArray(value)) {
-    return value.map(item => tidy(schema.innerType as yup.AnySchema, item));
+    return value
+      .slice(0, maxItems + 1)
+      .map(item => tidy(schema.innerType as yup.AnySchema, item));
   }
   return value;
 }

@@ -2,7 +2,9 @@ import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
 
 // The longest emoji take 15 code units. Without a cap, one letter under a
 // million accents would count as one character.
-const unitsPerCharacter = 16;
+export function mostUnits(characters: number): number {
+  return characters * 16;
+}
 
 export function countCharacters(text: string): number {
   return countGraphemes(text);
@@ -10,7 +12,7 @@ export function countCharacters(text: string): number {
 
 export function fitsCharacters(text: string, max: number): boolean {
   if (text.length <= max) return true;
-  return text.length <= max * unitsPerCharacter && countGraphemes(text) <= max;
+  return text.length <= mostUnits(max) && countGraphemes(text) <= max;
 }
 
 /** Cuts between characters, and marks the cut. */

@@ -22,7 +22,7 @@ function findThread(db: Db, pairing: Pairing): Promise<ThreadRow | undefined> {
     .executeTakeFirst();
 }
 
-/** A post by one of the two, in their community, that the sender can read. */
+/** A post by one of the two, in their community, that both can read. */
 export async function findCited(
   ctx: Context,
   db: Db,
@@ -31,7 +31,11 @@ export async function findCited(
 ): Promise<RecordSummary | null> {
   const post = about && (await describeRecord(ctx, db, userId, about));
   if (!post || post.communityId !== communityId) return null;
-  return post.authorId === userId || post.authorId === otherId ? post : null;
+  if (post.authorId === otherId) return post;
+  // The sender's own may be an alert that only referents were meant to see.
+  return post.authorId === userId
+    ? describeRecord(ctx, db, otherId, about)
+    : null;
 }
 
 async function refusePastDailyLimit(

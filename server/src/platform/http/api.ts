@@ -65,7 +65,7 @@ async function incomingFile(request: FastifyRequest): Promise<IncomingFile> {
   }
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== 'file') throw invalidField('file', 'required');
-  return { name: decodedName(part.filename), content: part.file };
+  return { name: decodedName(part.filename ?? ''), content: part.file };
 }
 
 function checkedParams(request: FastifyRequest): Record<string, string> {

@@ -54,17 +54,15 @@ function readBodiesAsJson(app: FastifyInstance): void {
   });
 }
 
-function addCommonHeaders(ctx: Context, app: FastifyInstance): void {
-  const isHttps = ctx.settings.publicUrl?.startsWith('https:');
-  app.addHook('onRequest', (_request, { raw }, done) => {
-    // The app keeps time by this header, as a phone's clock may be wrong.
-    raw.setHeader('date', new Date(ctx.clock.now()).toUTCString());
-    raw.setHeader('cache-control', 'no-store');
-    raw.setHeader('x-content-type-options', 'nosniff');
-    raw.setHeader('referrer-policy', 'no-referrer');
-    if (isHttps) raw.setHeader('strict-transport-security', 'max-age=31536000');
-    done();
-  });
+function setCommonHeaders(ctx: Context, { raw }: FastifyReply): void {
+  // The app keeps time by this header, as a phone's clock may be wrong.
+  raw.setHeader('date', new Date(ctx.clock.now()).toUTCString());
+  raw.setHeader('cache-control', 'no-store');
+  raw.setHeader('x-content-type-options', 'nosniff');
+  raw.setHeader('referrer-policy', 'no-referrer');
+  if (ctx.settings.publicUrl?.startsWith('https:')) {
+    raw.setHeader('strict-transport-security', 'max-age=31536000');
+  }
 }
 
 // By its pattern: the address itself may hold a code, a token or a search.
@@ -89,11 +87,17 @@ export async function createApp(
     // Calls that arrive while stopping are served, and their connection closed.
     return503OnClosing: false,
     connectionTimeout: IDLE_TIMEOUT_MS,
-    frameworkErrors: (_error, request, reply) =>
-      void sendRefusal(new Refusal('malformed'), request, reply),
+    // A malformed address is refused before any hook runs.
+    frameworkErrors(_error, request, reply) {
+      setCommonHeaders(ctx, reply);
+      void sendRefusal(new Refusal('malformed'), request, reply);
+    },
   });
   readBodiesAsJson(app);
-  addCommonHeaders(ctx, app);
+  app.addHook('onRequest', (_request, reply, done) => {
+    setCommonHeaders(ctx, reply);
+    done();
+  });
   if (ctx.log.isLevelEnabled('debug')) logCalls(ctx, app);
   app.setErrorHandler((error, request, reply) =>
     sendRefusal(refusalFor(ctx, error), request, reply),
