@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, usePageItems } from '~/common/ui';
 import { useDates } from '~/i18n';
+import { useInfoEntries } from '~/modules/info';
 import { useActiveCommunity } from '~/services';
 import { useAlerts } from '../hooks/useAlerts';
 import { categoryIcons } from '../utils/looks';
@@ -45,6 +46,8 @@ function OngoingAlerts(): ReactElement | null {
 
 /** Your unsent alerts, then the community's ongoing ones. Nothing while all is well. */
 export function ActiveAlertBanner(): ReactElement {
+  // Saves the contacts that an unsent alert offers, also for someone who never opened Info.
+  useInfoEntries(useActiveCommunity().community.id);
   return (
     <>
       <UnsentAlerts />
