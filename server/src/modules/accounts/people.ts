@@ -1,4 +1,5 @@
 import type { Person } from '@doorstep/contract';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
 
 export interface PersonRow {
@@ -19,16 +20,20 @@ export function toPerson(row: PersonRow): Person {
   };
 }
 
+const readPeople = compiledOnce((db, userIds: string[]) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'photoUrl', 'deletedAt'])
+    .where('id', 'in', userIds),
+);
+
 /** Reads all of these people at once, and returns a look-up by id. */
 export async function loadPeople(
   db: Db,
   userIds: string[],
 ): Promise<(userId: string) => Person> {
-  const rows = await db
-    .selectFrom('users')
-    .select(['id', 'displayName', 'photoUrl', 'deletedAt'])
-    .where('id', 'in', [...new Set(userIds)])
-    .execute();
+  const rows =
+    userIds.length > 0 ? await readPeople(db, [...new Set(userIds)]) : [];
   const people = new Map(rows.map(row => [row.id, toPerson(row)]));
   return userId => {
     const person = people.get(userId);

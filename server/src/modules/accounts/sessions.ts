@@ -2,6 +2,7 @@ import { limits } from '@doorstep/contract';
 import { LRUCache } from 'lru-cache';
 import { DAY, MINUTE } from '../../platform/clock';
 import { type Context, perServer } from '../../platform/context';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Tx } from '../../platform/database/database';
 import type { Session } from '../../platform/http/handlers';
 import { hashSecret, newSecret } from '../../platform/ids';
@@ -28,13 +29,16 @@ const memoryOf = perServer(({ bus }) => {
   return memory;
 });
 
-async function readSession(ctx: Context, id: string): Promise<Session | null> {
-  const now = ctx.clock.now();
-  const row = await ctx.db
+const findSession = compiledOnce((db, id: string) =>
+  db
     .selectFrom('sessions')
     .select(['userId', 'expiresAt'])
-    .where('id', '=', id)
-    .executeTakeFirst();
+    .where('id', '=', id),
+);
+
+async function readSession(ctx: Context, id: string): Promise<Session | null> {
+  const now = ctx.clock.now();
+  const [row] = await findSession(ctx.db, id);
   if (!row || row.expiresAt <= now) return null;
   const expiresAt = now + limits.sessionLifeMs;
   if (expiresAt - row.expiresAt > DAY) {

@@ -2,6 +2,7 @@ import type { Language, User } from '@doorstep/contract';
 import { iso } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { flag } from '../../platform/database/columns';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db, Tx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
@@ -48,43 +49,49 @@ export async function createUser(
 }
 
 /** In a transaction, the account is locked until it ends. */
-function findUser(
-  db: Db,
+function userFinder(
   by: 'id' | 'email',
-  value: string,
-): Promise<UserRow | undefined> {
-  return db
-    .selectFrom('users')
-    .selectAll()
-    .where(by, '=', value)
-    .where('deletedAt', 'is', null)
-    .$if(db.isTransaction, query => query.forNoKeyUpdate())
-    .$narrowType<{ email: string }>()
-    .executeTakeFirst();
+): (db: Db, value: string) => Promise<UserRow | undefined> {
+  const read = compiledOnce((db, value: string) =>
+    db
+      .selectFrom('users')
+      .selectAll()
+      .where(by, '=', value)
+      .where('deletedAt', 'is', null)
+      .$if(db.isTransaction, query => query.forNoKeyUpdate())
+      .$narrowType<{ email: string }>(),
+  );
+  return async (db, value) => (await read(db, value))[0];
 }
+
+const findById = userFinder('id');
+const findByEmail = userFinder('email');
 
 export function findUserByEmail(
   db: Db,
   email: string,
 ): Promise<UserRow | undefined> {
-  return findUser(db, 'email', normaliseEmail(email));
+  return findByEmail(db, normaliseEmail(email));
 }
 
 /** The caller's own account, which another device may just have deleted. */
 export async function accessAccount(db: Db, userId: string): Promise<UserRow> {
-  const user = await findUser(db, 'id', userId);
+  const user = await findById(db, userId);
   if (!user) throw new Refusal('unauthenticated');
   return user;
 }
 
-export async function readUser(db: Db, userId: string): Promise<User> {
-  const user = await accessAccount(db, userId);
-  const sessions = await db
+const readPushTokens = compiledOnce((db, userId: string) =>
+  db
     .selectFrom('sessions')
     .select('pushToken')
     .where('userId', '=', userId)
-    .orderBy('createdAt')
-    .execute();
+    .orderBy('createdAt'),
+);
+
+export async function readUser(db: Db, userId: string): Promise<User> {
+  const user = await accessAccount(db, userId);
+  const sessions = await readPushTokens(db, userId);
   return {
     id: user.id,
     email: user.email,

@@ -1,4 +1,5 @@
 import type { Role } from '@doorstep/contract';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { Refusal } from '../../platform/refusal';
@@ -11,6 +12,18 @@ export interface Access {
   isReferent: boolean;
 }
 
+const readAccess = compiledOnce((db, userId: string, communityId: string) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('communities', 'communities.id', 'memberships.communityId')
+    .selectAll('communities')
+    .select('memberships.role')
+    .where('memberships.userId', '=', userId)
+    .where('memberships.communityId', '=', communityId)
+    .where('memberships.status', '=', 'active')
+    .$if(db.isTransaction, query => query.forNoKeyUpdate('memberships')),
+);
+
 /**
  * Null unless the person is an active member. Given a transaction, it locks
  * their membership: a removal waits for the write in hand, and so do their own
@@ -21,16 +34,7 @@ export async function findAccess(
   userId: string,
   communityId: string,
 ): Promise<Access | null> {
-  const row = await db
-    .selectFrom('memberships')
-    .innerJoin('communities', 'communities.id', 'memberships.communityId')
-    .selectAll('communities')
-    .select('memberships.role')
-    .where('memberships.userId', '=', userId)
-    .where('memberships.communityId', '=', communityId)
-    .where('memberships.status', '=', 'active')
-    .$if(db.isTransaction, query => query.forNoKeyUpdate('memberships'))
-    .executeTakeFirst();
+  const [row] = await readAccess(db, userId, communityId);
   if (!row) return null;
   const { role, ...community } = row;
   return { community, role, isReferent: role === 'referent' };

@@ -5,6 +5,7 @@ import type {
   Residence,
 } from '@doorstep/contract';
 import type { Context } from '../../platform/context';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import { mapPage, type PageQuery, readPage } from '../../platform/paging';
@@ -83,19 +84,22 @@ export async function listAllCommunities(
   return mapPage(page, toCommunity);
 }
 
-export async function listResidences(
-  db: Db,
-  userId: string,
-): Promise<Residence[]> {
-  const rows = await db
+const readResidences = compiledOnce((db, userId: string) =>
+  db
     .selectFrom('memberships')
     .innerJoin('communities', 'communities.id', 'memberships.communityId')
     .selectAll(['memberships', 'communities'])
     .where('userId', '=', userId)
     .where('status', '=', 'active')
     .orderBy('joinedAt')
-    .orderBy('communityId')
-    .execute();
+    .orderBy('communityId'),
+);
+
+export async function listResidences(
+  db: Db,
+  userId: string,
+): Promise<Residence[]> {
+  const rows = await readResidences(db, userId);
   return rows.map(row => ({
     community: toCommunity(row),
     membership: toMembership(row),

@@ -1,14 +1,16 @@
-import type {
-  Conversation,
-  Page,
-  RouteQuery,
-  UnreadCount,
+import {
+  type Conversation,
+  limits,
+  type Page,
+  type RouteQuery,
+  type UnreadCount,
 } from '@doorstep/contract';
 import { type InferResult, sql } from 'kysely';
 import { iso } from '../../platform/clock';
 import type { Context } from '../../platform/context';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
-import { readPage } from '../../platform/paging';
+import { decodeCursor, encodeCursor } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
 import { toPerson } from '../accounts';
 import { accessCodeMask } from '../notifications';
@@ -97,36 +99,82 @@ async function toConversation(
   };
 }
 
+const readRows = compiledOnce((db, conversationIds: string[]) =>
+  conversationsIn(db).where('threads.id', 'in', conversationIds),
+);
+
 export async function readConversation(
   ctx: Context,
   userId: string,
   conversationId: string,
 ): Promise<Conversation> {
-  const row = await conversationsIn(ctx.db)
-    .where('threads.id', '=', conversationId)
-    .where('threads.userId', '=', userId)
-    .executeTakeFirst();
+  const rows = await readRows(ctx.db, [conversationId]);
+  const row = rows.find(each => each.userId === userId);
   if (!row || !isShown(row)) throw new Refusal('not_found');
   return toConversation(ctx, row);
 }
 
+const readLatest = compiledOnce(
+  (
+    db,
+    userId: string,
+    communityId: string | null,
+    otherId: string | null,
+    beforeTime: number,
+    beforeId: string,
+    limit: number,
+  ) => {
+    let query = conversationsIn(db)
+      .where('threads.userId', '=', userId)
+      .where('threads.lastMessageAt', '>', 0)
+      .where(({ eb, refTuple, tuple }) =>
+        eb(
+          refTuple('threads.lastMessageAt', 'threads.id'),
+          '<',
+          tuple(beforeTime, beforeId),
+        ),
+      );
+    if (communityId)
+      query = query.where('threads.communityId', '=', communityId);
+    if (otherId) query = query.where('threads.otherId', '=', otherId);
+    return query
+      .orderBy('threads.lastMessageAt', 'desc')
+      .orderBy('threads.id', 'desc')
+      .limit(limit);
+  },
+);
+
 export async function listConversations(
   ctx: Context,
   userId: string,
-  { communityId, userId: otherId, ...paging }: RouteQuery<'listConversations'>,
+  query: RouteQuery<'listConversations'>,
 ): Promise<Page<Conversation>> {
-  let query = conversationsIn(ctx.db)
-    .where('threads.userId', '=', userId)
-    .where('threads.lastMessageAt', '>', 0);
-  if (communityId) query = query.where('threads.communityId', '=', communityId);
-  if (otherId) query = query.where('threads.otherId', '=', otherId);
-  const page = await readPage(query, paging, 'desc', {
-    'threads.lastMessageAt': 'number',
-    'threads.id': 'string',
-  });
+  const {
+    communityId = null,
+    userId: otherId = null,
+    cursor,
+    limit = limits.pageSize,
+  } = query;
+  const [time, id] = cursor
+    ? decodeCursor(cursor, ['number', 'string'])
+    : [Number.MAX_SAFE_INTEGER, ''];
+  const rows = await readLatest(
+    ctx.db,
+    userId,
+    communityId,
+    otherId,
+    time,
+    id,
+    limit + 1,
+  );
+  const last = rows.length > limit && rows[limit - 1];
   const items: Conversation[] = [];
-  for (const row of page.items) items.push(await toConversation(ctx, row));
-  return { items, nextCursor: page.nextCursor };
+  for (const row of rows.slice(0, limit))
+    items.push(await toConversation(ctx, row));
+  return {
+    items,
+    nextCursor: last ? encodeCursor([last.lastMessageAt, last.id]) : null,
+  };
 }
 
 export async function listUnread(
@@ -148,9 +196,7 @@ export async function announceConversations(
   conversationIds: string[],
 ): Promise<void> {
   if (conversationIds.length === 0) return;
-  const rows = await conversationsIn(ctx.db)
-    .where('threads.id', 'in', conversationIds)
-    .execute();
+  const rows = await readRows(ctx.db, conversationIds);
   for (const row of rows.filter(isShown)) {
     const conversation = await toConversation(ctx, row);
     ctx.bus.publish([row.userId], { type: 'conversation', conversation });

@@ -1,7 +1,10 @@
 // The three statements that store a batch of messages, however large it is.
 import type { Language } from '@doorstep/contract';
+import type { Compilable } from 'kysely';
 import type { Flag } from '../../platform/database/columns';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Tx } from '../../platform/database/database';
+import { insertRows } from '../../platform/database/rows';
 import type { Standing } from './access';
 import type { MessageRow, ThreadRow } from './records';
 
@@ -16,44 +19,40 @@ export type Side = ThreadRow &
   };
 
 /** Shares the memberships' locks, so that a removal is wholly before or after. */
-export function lockSides(
-  tx: Tx,
-  conversationIds: string[],
-  clientIds: string[],
-): Promise<Side[]> {
-  return tx
-    .selectFrom('threads')
-    .innerJoin('memberships', join =>
-      join
-        .onRef('memberships.userId', '=', 'threads.userId')
-        .onRef('memberships.communityId', '=', 'threads.communityId'),
-    )
-    .innerJoin('users', 'users.id', 'threads.userId')
-    .leftJoin('blocks', join =>
-      join
-        .onRef('blocks.userId', '=', 'threads.userId')
-        .onRef('blocks.blockedId', '=', 'threads.otherId'),
-    )
-    .selectAll('threads')
-    .select(eb => [
-      'status',
-      'notifyMessages',
-      'displayName',
-      'language',
-      'blocks.userId as blocker',
-      eb
-        .selectFrom('messages')
-        .select(({ fn }) => fn.max<string | null>('senderId').as('resent'))
-        .where('clientId', 'in', clientIds)
-        .as('resent'),
-    ])
-    .where('threads.id', 'in', conversationIds)
-    .orderBy('threads.id')
-    .orderBy('threads.userId')
-    .forNoKeyUpdate('threads')
-    .forShare('memberships')
-    .execute();
-}
+export const lockSides = compiledOnce(
+  (db, conversationIds: string[], clientIds: string[]): Compilable<Side> =>
+    db
+      .selectFrom('threads')
+      .innerJoin('memberships', join =>
+        join
+          .onRef('memberships.userId', '=', 'threads.userId')
+          .onRef('memberships.communityId', '=', 'threads.communityId'),
+      )
+      .innerJoin('users', 'users.id', 'threads.userId')
+      .leftJoin('blocks', join =>
+        join
+          .onRef('blocks.userId', '=', 'threads.userId')
+          .onRef('blocks.blockedId', '=', 'threads.otherId'),
+      )
+      .selectAll('threads')
+      .select(eb => [
+        'status',
+        'notifyMessages',
+        'displayName',
+        'language',
+        'blocks.userId as blocker',
+        eb
+          .selectFrom('messages')
+          .select(({ fn }) => fn.max<string | null>('senderId').as('resent'))
+          .where('clientId', 'in', clientIds)
+          .as('resent'),
+      ])
+      .where('threads.id', 'in', conversationIds)
+      .orderBy('threads.id')
+      .orderBy('threads.userId')
+      .forNoKeyUpdate('threads')
+      .forShare('memberships'),
+);
 
 export function findByClientIds(
   tx: Tx,
@@ -70,26 +69,26 @@ export async function insertMessages(
   tx: Tx,
   rows: MessageRow[],
 ): Promise<void> {
-  await tx.insertInto('messages').values(rows).execute();
+  await insertRows(tx, 'messages', rows).execute();
 }
 
 export async function saveSides(tx: Tx, sides: Side[]): Promise<void> {
-  await tx
-    .insertInto('threads')
-    .values(
-      sides.map(side => ({
-        id: side.id,
-        userId: side.userId,
-        otherId: side.otherId,
-        communityId: side.communityId,
-        stamp: side.stamp,
-        lastMessageAt: side.lastMessageAt,
-        unread: side.unread,
-        muted: side.muted,
-        mailAt: side.mailAt,
-        revision: side.revision,
-      })),
-    )
+  await insertRows(
+    tx,
+    'threads',
+    sides.map(side => ({
+      id: side.id,
+      userId: side.userId,
+      otherId: side.otherId,
+      communityId: side.communityId,
+      stamp: side.stamp,
+      lastMessageAt: side.lastMessageAt,
+      unread: side.unread,
+      muted: side.muted,
+      mailAt: side.mailAt,
+      revision: side.revision,
+    })),
+  )
     .onConflict(conflict =>
       conflict.columns(['id', 'userId']).doUpdateSet(({ ref }) => ({
         stamp: ref('excluded.stamp'),

@@ -1,7 +1,7 @@
 import { DAY } from '../../platform/clock';
 import type { Context } from '../../platform/context';
-import { inChunks } from '../../platform/database/chunks';
 import type { Tx } from '../../platform/database/database';
+import { insertRows } from '../../platform/database/rows';
 import type { Toggle } from '../../platform/database/tables/notifications';
 import { hashSecret, newSecret } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
@@ -24,9 +24,7 @@ export async function issueUnsubscribeLinks(
     links.set(userId, `${ctx.publicUrl}/unsubscribe?token=${token}`);
     return { id: hashSecret(token), userId, communityId, toggle, expiresAt };
   });
-  for (const chunk of inChunks(rows)) {
-    await tx.insertInto('unsubscribeLinks').values(chunk).execute();
-  }
+  await insertRows(tx, 'unsubscribeLinks', rows).execute();
   return links;
 }
 

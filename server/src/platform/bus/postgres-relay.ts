@@ -12,6 +12,7 @@ const MOST_SILENT_BEATS = 5;
 const QUERY_TIMEOUT_MS = 5000;
 
 const GAP: BusEvent = ['gap', null];
+const isFrame = ([topic]: BusEvent): boolean => topic === 'frame';
 
 /** Channels span the database, which several installations may share. */
 const CHANNEL = `'doorstep_' || md5(current_schema())`;
@@ -90,8 +91,13 @@ export class PostgresRelay implements Relay {
   }
 
   async #sendPending(last: boolean): Promise<void> {
-    const events = this.#lostEvents ? [GAP, ...this.#pending] : this.#pending;
+    let events = this.#lostEvents ? [GAP, ...this.#pending] : this.#pending;
     this.#pending = [];
+    if (events.some(isFrame) && (await this.#isAlone())) {
+      events = events.filter(event => !isFrame(event));
+      const isBeatDue = this.#silence.get(this.#id) !== 0;
+      if (events.length === 0 && !isBeatDue && !last) return;
+    }
     try {
       await this.#sender.query({
         name: 'notify',
@@ -104,6 +110,21 @@ export class PostgresRelay implements Relay {
     }
   }
 
+  /**
+   * Every listener shares one lock, from before it serves any socket. So whoever
+   * gets it alone knows that no other server needs what is committed so far.
+   */
+  async #isAlone(): Promise<boolean> {
+    if (this.#silence.size > 1) return false;
+    const answer = await this.#listener
+      ?.query({
+        name: 'alone',
+        text: `select pg_try_advisory_xact_lock(hashtext(${CHANNEL})) as alone`,
+      })
+      .catch(() => null);
+    return answer?.rows[0].alone === true;
+  }
+
   async #listen(): Promise<void> {
     const client = new pg.Client({
       ...this.#options,
@@ -114,7 +135,9 @@ export class PostgresRelay implements Relay {
     client.on('notification', ({ payload = '' }) => this.#hear(payload, read));
     try {
       await client.connect();
-      const { rows } = await client.query(`select ${CHANNEL} as channel`);
+      const { rows } = await client.query(
+        `select ${CHANNEL} as channel, pg_advisory_lock_shared(hashtext(${CHANNEL}))`,
+      );
       await client.query(`listen ${rows[0].channel}`);
     } catch (error) {
       void client.end();

@@ -4,6 +4,7 @@ import {
   type BinaryOperationNode,
   type ColumnDefinitionNode,
   DataTypeNode,
+  type LimitNode,
   OperatorNode,
   PostgresQueryCompiler,
   PrimitiveValueListNode,
@@ -40,6 +41,12 @@ export class SqliteCompiler extends SqliteQueryCompiler {
     this.append('(select value from json_each(');
     this.appendValue(JSON.stringify(list.values));
     this.append('))');
+  }
+
+  // SQLite plans a statement again at every run if its limit is a bare parameter.
+  protected override visitLimit(node: LimitNode): void {
+    this.append('limit +');
+    this.visitNode(node.limit);
   }
 
   // Row locks have no syntax here, and no use: a transaction is the only writer.

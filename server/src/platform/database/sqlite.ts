@@ -27,6 +27,10 @@ class Handle {
     this.native.pragma('foreign_keys = ON');
     // What is erased is overwritten, wherever that costs no further write.
     this.native.pragma('secure_delete = FAST');
+    // Else each insert of many rows copies the pages that it changes to a file.
+    this.native.pragma('temp_store = MEMORY');
+    // A page that many commits change is then copied back less often.
+    this.native.pragma('wal_autocheckpoint = 4000');
     this.native.pragma('journal_size_limit = 67108864');
   }
 

@@ -1,8 +1,8 @@
 import type { Selectable } from 'kysely';
 import { type Clock, DAY, MINUTE, SECOND } from '../clock';
-import { inChunks } from '../database/chunks';
 import { type Flag, flag } from '../database/columns';
 import type { Db, Tx } from '../database/database';
+import { insertRows } from '../database/rows';
 import type { Tables } from '../database/tables';
 import { newId } from '../ids';
 import type { Log } from '../log';
@@ -59,9 +59,7 @@ export class MailQueue {
       dueAt: now,
       expiresAt: expiresAt ?? now + 3 * DAY,
     }));
-    for (const chunk of inChunks(rows)) {
-      await tx.insertInto('mailQueue').values(chunk).execute();
-    }
+    await insertRows(tx, 'mailQueue', rows).execute();
     tx.afterCommit(() => this.wake());
   }
 

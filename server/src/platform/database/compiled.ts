@@ -1,0 +1,47 @@
+import type { Compilable, CompiledQuery } from 'kysely';
+import type { Db } from './database';
+import { isPostgres } from './rows';
+
+type Argument = string | number | string[] | null;
+type Binding = (args: Argument[]) => unknown;
+
+/** No stored text holds a NUL, so none is mistaken for a stand-in. */
+function standInFor(argument: Argument, at: number): Argument {
+  if (argument === null) return null;
+  return Array.isArray(argument) ? [`\0${at}`] : `\0${at}`;
+}
+
+function bindingOf(parameter: unknown): Binding {
+  const mark = /u0000(\d+)/.exec(JSON.stringify(parameter));
+  if (!mark) return () => parameter;
+  const at = Number(mark[1]);
+  // The SQLite compiler binds a list as JSON.
+  const isJsonList = typeof parameter === 'string' && parameter[0] === '[';
+  return args => (isJsonList ? JSON.stringify(args[at]) : args[at]);
+}
+
+/**
+ * For the few queries that nearly every call runs, where building the SQL costs
+ * more than running it. `build` is given stand-ins: it may test an argument for
+ * null, and `db.isTransaction`, but must otherwise hand each to Kysely as it is.
+ */
+export function compiledOnce<Args extends Argument[], Row>(
+  build: (db: Db, ...args: Args) => Compilable<Row>,
+): (db: Db, ...args: Args) => Promise<Row[]> {
+  const variants = new Map<string, [CompiledQuery<Row>, Binding[]]>();
+  return async (db, ...args) => {
+    const key = [
+      isPostgres(db),
+      db.isTransaction,
+      ...args.map(arg => arg === null),
+    ].join();
+    let variant = variants.get(key);
+    if (!variant) {
+      const query = build(db, ...(args.map(standInFor) as Args)).compile();
+      variants.set(key, (variant = [query, query.parameters.map(bindingOf)]));
+    }
+    const [query, bindings] = variant;
+    const parameters = bindings.map(bind => bind(args));
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
