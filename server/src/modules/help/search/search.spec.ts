@@ -98,11 +98,11 @@ describe('search', () => {
     const body = Array.from({ length: 190 }, (_, index) => `w${index}`).join(
       ' ',
     );
-    const titles = [...'abcdefghij'];
+    const titles = Array.from({ length: 32 }, (_, index) => `t${index + 10}`);
     for (const title of titles) await ask(ana, home, title, { body });
     await ask(ana, home, 'None');
-    expect(await search('w')).toEqual([...titles].reverse());
-    expect(await search('w c')).toEqual(['c']);
+    expect(await search('w')).toEqual([...titles].reverse().slice(0, 20));
+    expect(await search('w t12')).toEqual(['t12']);
   });
 });
 

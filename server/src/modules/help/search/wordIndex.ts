@@ -1,5 +1,6 @@
 // A request's entries are stored twice. `helpWords` finds the few requests that
 // hold a rare word; `helpRequests.words` tells whether a given one holds a word.
+import { sql } from 'kysely';
 import { inChunks } from '../../../platform/database/chunks';
 import type { Db, Tx } from '../../../platform/database/database';
 import type { RequestRow } from '../records';
@@ -85,7 +86,7 @@ export async function lookUp(
   start: string,
   most: number,
 ): Promise<number[]> {
-  const rows = await db
+  const entries = db
     .selectFrom('helpWords')
     .select('askedAt')
     .where('communityId', '=', communityId)
@@ -93,7 +94,13 @@ export async function lookUp(
     .where('word', '<', `${start}\x7f`)
     .orderBy('word', 'desc')
     .orderBy('askedAt', 'desc')
-    .limit(most)
-    .execute();
-  return rows.map(row => row.askedAt);
+    .limit(most);
+  // As one text: a driver takes far longer over thousands of rows.
+  const { times } = await db
+    .selectFrom(entries.as('entries'))
+    .select(
+      sql<string | null>`string_agg(cast("askedAt" as text), ',')`.as('times'),
+    )
+    .executeTakeFirstOrThrow();
+  return times?.split(',').map(Number) ?? [];
 }
