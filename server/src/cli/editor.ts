@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { limits } from '@doorstep/contract';
 import { issueEditorToken, loadImporter } from '../modules/editor';
+import { iso } from '../platform/clock';
 import { codeOf, HostError, reasonOf } from '../platform/host-error';
 import { type DataOptions, withContext, withExistingData } from './options';
 
@@ -43,6 +44,10 @@ function printable(text: string): string {
   return text.replace(/\p{Cc}/gu, ' ');
 }
 
+function withIsoTimes(key: string, value: unknown): unknown {
+  return key === 'eventStart' ? iso(value as number | null) : value;
+}
+
 export async function importRecords(
   kind: 'feed' | 'services',
   name: string,
@@ -73,7 +78,7 @@ export async function importRecords(
   }
   const added = records.length - updated;
   if (options.json)
-    console.log(JSON.stringify({ added, updated, records }, null, 2));
+    console.log(JSON.stringify({ added, updated, records }, withIsoTimes, 2));
   else if (options.dryRun)
     console.log(
       `Would add ${added} and update ${updated}. Nothing was written.`,
