@@ -12,6 +12,12 @@ import {
   type TestServer,
 } from './support';
 import { answer, expectScreen, press, type } from './support/accounts';
+import {
+  attachPhoto,
+  setHidden,
+  untilConnected,
+  untilInstalled,
+} from './support/messages';
 
 const post = ({ referent, params }: TestCommunity, news: NewsInput) =>
   referent.call('createNews', {
@@ -192,19 +198,7 @@ test('a referent posts news with a photo, edits it and hides it, as a member wat
   await expect(page.getByText('This is required.')).toBeVisible();
   await type(page, 'Title', 'Water off');
   await type(page, 'Text', 'From 9 to 11');
-  await press(page, 'Add a photo');
-  const chooser = page.waitForEvent('filechooser');
-  await answer(page, 'Choose from library');
-  await (
-    await chooser
-  ).setFiles({
-    name: 'tap.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await makePhoto(),
-  });
-  await expect(
-    page.getByRole('button', { name: 'Remove photo' }),
-  ).toBeVisible();
+  await attachPhoto(page, await makePhoto());
   await press(page, 'Post');
   await expect(
     card(member, 'Water off').getByRole('img', { name: 'Photo' }),
@@ -259,9 +253,7 @@ test('an event in Paris on 28 March at 18:00 is still at 18:00 after three saves
 
 test('a news notification opens its item', async ({ community, open }) => {
   const page = await open(await community.addMember('Ana'), '/info');
-  await expect
-    .poll(() => JSON.stringify(networkOf(page).frames))
-    .toContain('ready');
+  await untilConnected(page);
   await post(community, { title: 'Water off', body: 'From 9 to 11' });
   await page
     .getByRole('status')
@@ -361,4 +353,44 @@ test('a feed that cannot be loaded offers Retry, and still offers Raise alert', 
   await again;
   await page.context().unroute('**/feed?*');
   await expect(page.getByText('No news yet.')).toBeVisible();
+});
+
+test('the app reopens offline on its feed, and on Info though that was never opened', async ({
+  server,
+  community,
+  open,
+}) => {
+  const { referent, params } = community;
+  await post(community, { title: 'Roof' });
+  const page = await open(await community.addMember('Ana'));
+  await untilConnected(page);
+  await untilInstalled(page);
+  await expect(card(page, 'Roof')).toBeVisible();
+  const fetched = page.waitForResponse(
+    async answer =>
+      answer.url().includes('/info?') &&
+      (await answer.text()).includes('K4521B'),
+  );
+  await referent.call('createInfo', {
+    params,
+    body: {
+      clientId: randomUUID(),
+      section: 'codes',
+      title: 'Gate',
+      body: 'K4521B',
+    },
+  });
+  await fetched;
+  await card(page, 'Roof').click();
+  await expectScreen(page, 'News');
+  await setHidden(page, true);
+  await networkOf(page).airplaneMode();
+  await server.stop();
+
+  const reopened = await page.context().newPage();
+  await reopened.goto('/');
+  await expect(card(reopened, 'Roof')).toBeVisible();
+  await reopened.getByRole('tab', { name: 'Info' }).click();
+  await press(reopened, 'Show code: Gate');
+  await expect(reopened.getByText('K4521B')).toBeVisible();
 });
