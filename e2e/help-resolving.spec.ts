@@ -130,6 +130,34 @@ test('the list pages without repeats or gaps while requests arrive', async ({
   }).toPass({ intervals: [150], timeout: 60_000 });
 });
 
+test('a new request shows at the top, and moves nothing for someone reading further down', async ({
+  community,
+  open,
+}) => {
+  const old = [];
+  for (let count = 10; count < 25; count++)
+    old[count] = await ask(community.referent, community, `Old ${count}`);
+  const page = await open(
+    await community.addMember('Ana', { notifyHelp: false }),
+    '/help',
+  );
+  await expect(card(page, 'Old 24')).toBeVisible();
+  await whenLive(page);
+  await ask(community.referent, community, 'First');
+  await expect(card(page, 'First')).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.move(150, 500);
+  await page.mouse.wheel(0, 600);
+  await expect(card(page, 'Old 24')).not.toBeInViewport();
+  const topOf = async () =>
+    Math.round((await card(page, 'Old 20').boundingBox())!.y);
+  const before = await topOf();
+  await ask(community.referent, community, 'Second');
+  await reply(community.referent, old[20]!, 'Bump');
+  await expect(card(page, 'Old 20')).toContainText('1 reply');
+  await expect.poll(topOf).toBe(before);
+});
+
 test('search finds old answers, whatever the accents, case or order', async ({
   server,
   community,

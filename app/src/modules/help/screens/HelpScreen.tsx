@@ -25,6 +25,8 @@ import type { HelpFilter } from '../types';
 import { noFilter, passesFilter } from '../utils/filters';
 import { requestAfter } from '../utils/queuedChanges';
 
+const NEAR_TOP = 100;
+
 export function HelpScreen(): ReactElement {
   const { id } = useActiveCommunity().community;
   return <CommunityRequests key={id} communityId={id} />;
@@ -41,6 +43,7 @@ function CommunityRequests({
   const list = useRef<FlashListRef<HelpRequest>>(null);
   const [filter, setFilter] = useState(noFilter);
   const [search, setSearch] = useState('');
+  const [isScrolled, setIsScrolled] = useState(false);
   const settled = useSettled(search.trim());
   const words = search.trim() && settled;
   const query = useRequestList(communityId, filter, words);
@@ -73,6 +76,7 @@ function CommunityRequests({
   function show(next: HelpFilter, text: string): void {
     setFilter(next);
     setSearch(text);
+    setIsScrolled(false);
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -130,6 +134,11 @@ function CommunityRequests({
           )
         }
         empty={queued.length > 0 && !words ? null : empty}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > NEAR_TOP)
+        }
+        // A new request shows at the top, but must not move the one being read further down.
+        maintainVisibleContentPosition={{ disabled: !isScrolled }}
         keyboardDismissMode="on-drag"
         underFloatingButton
       />

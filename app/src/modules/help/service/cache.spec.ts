@@ -1,6 +1,6 @@
 import type { HelpRequest, Page } from '@doorstep/contract';
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
-import { aRequest } from '~/testing';
+import { aReply, aRequest } from '~/testing';
 import type { HelpView } from '../types';
 import { receiveRequest, storeRequest } from './cache';
 import { helpKeys } from './keys';
@@ -93,6 +93,21 @@ it.each(['before', 'after'])(
     expect(titles('open')).toEqual(['Is •••• broken?']);
   },
 );
+
+it('forgets the text of a deleted request, and its replies', () => {
+  storeRequest(client, askedOn(1));
+  client.setQueryData(helpKeys.replies('r1'), [aReply()]);
+  receiveRequest(
+    client,
+    askedOn(1, { status: 'deleted', title: '', changedAt: day(2) }),
+    'me',
+  );
+  expect(client.getQueryData(helpKeys.request('r1'))).toMatchObject({
+    status: 'deleted',
+    title: '',
+  });
+  expect(client.getQueryData(helpKeys.replies('r1'))).toEqual([]);
+});
 
 it('leaves an outdated list due for a refetch', async () => {
   load('open', [[]]);

@@ -82,8 +82,17 @@ export function receiveRequest(
     request.status === 'open' &&
     findListed(client, communityId, id)?.status === 'open';
   updateLists(client, request);
-  void refreshQueries(client, helpKeys.request(id));
-  void refreshQueries(client, helpKeys.replies(id));
+  if (request.status === 'deleted') {
+    // Or its text would stay on the device, since a failed fetch keeps what is cached.
+    amend<HelpDetail>(client, helpKeys.request(id), detail => ({
+      ...detail,
+      ...request,
+    }));
+    amend<HelpReply[]>(client, helpKeys.replies(id), () => []);
+  } else {
+    void refreshQueries(client, helpKeys.request(id));
+    void refreshQueries(client, helpKeys.replies(id));
+  }
   if (!staysOpen || request.authorId === userId)
     void refreshQueries(client, helpKeys.activity(communityId));
 }
