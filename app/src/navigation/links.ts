@@ -1,4 +1,5 @@
 import {
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
   type NavigationState,
@@ -59,6 +60,11 @@ export function stateForPath(path: string, stage: Stage): LinkState {
   return { index: 1, routes: [{ name, state }, route] };
 }
 
+/** A quote may hold a door code, and an address ends up in history and in a proxy's log. */
+function withoutQuote(path: string): string {
+  return path.replace(/([?&])aboutText=[^&]*&?/, '$1').replace(/[?&]$/, '');
+}
+
 export function linkingFor(
   stage: Stage,
   serverUrl: string,
@@ -67,5 +73,7 @@ export function linkingFor(
     prefixes: ['doorstep://', serverUrl],
     config: { screens, initialRouteName: homes[stage] },
     getStateFromPath: path => stateForPath(path, stage),
+    getPathFromState: (state, options) =>
+      withoutQuote(getPathFromState(state, options)),
   };
 }

@@ -46,7 +46,7 @@ export function chooseLanguage(header: string | undefined): Language {
   let best: Language = 'en';
   let bestWeight = 0;
   for (const choice of header?.toLowerCase().split(',') ?? []) {
-    const [tag = '', weight = '1'] = choice.trim().split(/\s*;\s*q=/);
+    const [tag = '', weight = '1'] = choice.replace(/\s/g, '').split(';q=');
     const language = languages.find(known => known === tag.split('-')[0]);
     if (language && Number(weight) > bestWeight) {
       best = language;

@@ -1,13 +1,6 @@
-import { limits } from '@doorstep/contract';
-import { dictionary } from '@zxcvbn-ts/language-common';
-
-const listed = new Set(
-  dictionary['passwords-common'].filter(
-    password => password.length >= limits.passwordMin,
-  ),
-);
+import listed from 'fxa-common-password-list';
 
 export function isCommonPassword(password: string): boolean {
   const repeats = /^(.{1,4})\1+$/su.test(password);
-  return repeats || listed.has(password.toLowerCase());
+  return repeats || listed.test(password.toLowerCase());
 }

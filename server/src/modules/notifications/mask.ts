@@ -9,6 +9,7 @@ export interface CodeMask {
 
 const DOTS = '••••';
 const SHORTEST_CODE = 3;
+const LONGEST_CODE = 64;
 /** No preview is longer, and a pattern has a size limit. */
 const LONGEST_MATCH = 1000;
 
@@ -35,6 +36,31 @@ function patternFor(secret: string): string {
     : `(?<![\\p{Script=Latin}\\p{N}])${literal}(?![\\p{Script=Latin}\\p{N}])`;
 }
 
+function isShortCode(secret: string): boolean {
+  return (
+    secret.length <= LONGEST_CODE && looksLikeCode(secret) && !/\s/.test(secret)
+  );
+}
+
+// A list of lockers holds thousands of codes. As one pattern they would take
+// seconds to compile, so they are looked up by their lengths instead.
+function codeHider(secrets: string[]): (word: string) => string {
+  const codes = new Set(secrets.map(secret => secret.toUpperCase()));
+  const lengths = [...new Set(secrets.map(secret => secret.length))];
+  return word => {
+    if (!looksLikeCode(word)) return word;
+    let shown = '';
+    for (let at = 0; at < word.length;) {
+      const found = lengths.find(length =>
+        codes.has(word.slice(at, at + length).toUpperCase()),
+      );
+      shown += found ? DOTS : word[at];
+      at += found ?? 1;
+    }
+    return shown;
+  };
+}
+
 /** `bodies` are the free texts of the Access codes section. */
 export function createMask(bodies: string[]): CodeMask {
   const secrets = [
@@ -42,11 +68,17 @@ export function createMask(bodies: string[]): CodeMask {
   ]
     .filter(secret => secret !== '')
     .sort((one, other) => other.length - one.length);
-  const pattern =
-    secrets.length > 0 && new RegExp(secrets.map(patternFor).join('|'), 'giu');
+  const phrases = secrets.filter(secret => !isShortCode(secret));
+  const pattern = new RegExp(
+    phrases.map(patternFor).join('|') || '(?!)',
+    'giu',
+  );
+  const hideCodes = codeHider(secrets.filter(isShortCode));
 
   const hide = (text: string): string =>
-    pattern ? text.normalize().replace(pattern, DOTS) : text;
+    secrets.length > 0
+      ? text.normalize().replace(pattern, DOTS).replace(/\S+/g, hideCodes)
+      : text;
   return {
     hide,
     preview: (text, max = limits.preview) =>

@@ -38,7 +38,6 @@ function MessageAuthor({ alert }: { alert: Alert }): ReactElement {
           name,
           aboutType: 'alert',
           aboutId: alert.id,
-          // Params travel in the URL, which is no place for what was typed.
           aboutText: t(`category.${alert.category}`),
         })
       }
