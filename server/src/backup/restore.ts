@@ -148,6 +148,8 @@ export async function restoreBackup(
     db = await openChecked({ settings }, listTables);
     const totals = await db.transaction().execute(async trx => {
       await lockSchema(trx, isPostgres);
+      // Rows arrive in no order that suits their other indexes.
+      if (!isPostgres) await sql`pragma cache_size = -65536`.execute(trx);
       await refuseUsedTarget(trx, isPostgres);
       // The rows go into the tables of their own release, then are upgraded.
       await applyMigrations(trx, Object.fromEntries(archived)).catch(error => {

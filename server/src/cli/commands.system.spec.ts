@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { stat, writeFile } from 'node:fs/promises';
@@ -5,7 +6,13 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { version } from '../platform/version';
-import { Mailbox, makePhoto, postgresUrl, TestClient } from '../testing';
+import {
+  Mailbox,
+  makePhoto,
+  postgresUrl,
+  TestClient,
+  uploadForm,
+} from '../testing';
 import {
   freePort,
   Installation,
@@ -142,6 +149,32 @@ test('SIGTERM finishes the call in hand, sends apps elsewhere, and exits with 0'
   expect(response.resume().statusCode).toBe(200);
   expect(await ended).toMatchObject({ code: 0, stderr: '' });
 });
+
+test.runIf(process.platform === 'linux')(
+  'with no room to write, reading goes on, and writing resumes by itself',
+  async () => {
+    const server = (await install(null)).start(serve);
+    const ana = await signUp(await server.url(), 'ana@example.org');
+    const limitFiles = (bytes: string) =>
+      execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+    const rename = { body: { displayName: 'Ana' } };
+    const photo = await makePhoto();
+
+    limitFiles('100');
+    expect(await ana.refusal('updateMe', rename)).toMatchObject({
+      status: 503,
+      retryAfter: 5,
+    });
+    expect(
+      await ana.refusal('upload', { body: uploadForm(photo, 'a.jpg') }),
+    ).toMatchObject({ status: 507, retryAfter: 5 });
+    expect((await ana.call('getMe')).displayName).toBe('');
+
+    limitFiles('unlimited');
+    expect((await ana.call('updateMe', rename)).displayName).toBe('Ana');
+    await ana.upload(photo);
+  },
+);
 
 describe('a mistake gets one line that names its cause', () => {
   test('a port in use, and a second server on one SQLite folder', async () => {

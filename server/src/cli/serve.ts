@@ -25,6 +25,8 @@ export async function runServer(
     port,
     webDir: existsSync(webDir) ? webDir : null,
   });
+  // A log on a full disk must not take the server down with it.
+  process.stderr.on('error', () => {});
   const signals = ['SIGTERM', 'SIGINT'];
   const stop = (): void => {
     for (const signal of signals) process.off(signal, stop);

@@ -47,6 +47,10 @@ export class Process {
     return pattern.exec(text)?.[1] ?? '';
   }
 
+  get pid(): number | undefined {
+    return this.#child.pid;
+  }
+
   url(): Promise<string> {
     return this.prints(/running at (\S+)/);
   }
