@@ -1,3 +1,5 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- for every project that imports the server
+/// <reference path="./fxa-common-password-list.d.ts" />
 import listed from 'fxa-common-password-list';
 
 export function isCommonPassword(password: string): boolean {
