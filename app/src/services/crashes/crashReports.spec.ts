@@ -72,3 +72,29 @@ test('with a DSN, reports where the code failed and nothing about anyone', async
     },
   });
 });
+
+test('what the real SDK would send holds nothing personal', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  // A development build would ask the bundler to read the stack.
+  jest.replaceProperty(globalThis as { __DEV__?: boolean }, '__DEV__', false);
+  const Sentry = require('@sentry/react-native');
+  const envelopes: unknown[] = [];
+  const transport = () => ({
+    send: async (envelope: unknown) => envelopes.push(envelope) && {},
+    flush: async () => true,
+  });
+  await startCrashReports('https://key@sentry.example/1', async () => ({
+    ...Sentry,
+    init: (options: object) =>
+      Sentry.init({ ...options, transport, enableNative: false }),
+  }));
+  Sentry.setUser({ email: 'SECRET@example.org' });
+  Sentry.addBreadcrumb({ message: 'SECRET' });
+  reportCrash(new RangeError('SECRET', { cause: new Error('SECRET') }));
+  await Promise.resolve();
+  await Sentry.flush();
+
+  expect(JSON.stringify(envelopes)).toContain('RangeError');
+  expect(JSON.stringify(envelopes)).not.toContain('SECRET');
+  jest.clearAllTimers();
+});
