@@ -4,6 +4,7 @@ import { alertsSync, raiseAlert } from '~/modules/alerts/service/alertsSync';
 import { helpSync } from '~/modules/help/service/helpSync';
 import { askForHelp, replyToRequest } from '~/modules/help/service/outboxKinds';
 import { messagesSync } from '~/modules/messages/service';
+import { mailboxOf } from '~/modules/messages/service/Mailbox';
 import type { LocalFile, OutboxKind } from '~/services/core';
 import {
   DAY,
@@ -358,4 +359,31 @@ it('stores the list again after the cache was emptied for room', async () => {
   expect(bensPhone.tab.messaging.conversations.get()).toMatchObject([
     { lastText: 'hello' },
   ]);
+});
+
+it('reopens an empty thread that was unblocked unheard, once a message gets through', async () => {
+  const blocking = { params: { userId: ana.id } };
+  loseFirst(anasPhone, 'toServer', /"type":"send"/);
+  await anaWrites('first words');
+  await openThread(anasPhone, ben);
+  anasPhone.setReception('airplane');
+  await ben.call('block', blocking);
+  const conversation = await ana.call('getConversation', {
+    params: { conversationId: viewOf(anasPhone).conversation!.id },
+  });
+  mailboxOf(anasPhone.tab.services).conversations.receive(conversation);
+  expect(viewOf(anasPhone).conversation!.readOnly).toBe('person_unavailable');
+  await ben.call('unblock', blocking);
+
+  // The list is read before the message is stored, and arrives after it.
+  anasPhone.signal.interfere = ({ way, content }) => {
+    if (content.includes('"type":"send"')) return 500;
+    return way === 'toApp' && content.endsWith('/conversations')
+      ? 2000
+      : undefined;
+  };
+  anasPhone.setReception('good');
+  await pass(5000);
+  expect(textsOn(anasPhone)).toEqual(['first words']);
+  expect(viewOf(anasPhone).conversation!.readOnly).toBeNull();
 });

@@ -26,6 +26,9 @@ export function withMessage(
     lastSenderId: message.senderId,
     lastKind: message.removed ? 'removed' : message.text ? 'text' : 'photo',
     lastText: lastText ?? '',
+    // A catch-up lists no empty conversation, so may have left this one read-only.
+    readOnly:
+      message.changedAt === message.sentAt ? null : conversation.readOnly,
   };
 }
 
