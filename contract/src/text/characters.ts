@@ -5,6 +5,8 @@ import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
 export function mostUnits(characters: number): number {
   return characters * 16;
 }
+// Outside this, each code unit is a character: plain Latin text and its punctuation.
+const mayCombine = /[^\n -\u02ff\u2010-\u2027]/;
 
 export function countCharacters(text: string): number {
   return countGraphemes(text);
@@ -18,6 +20,9 @@ export function fitsCharacters(text: string, max: number): boolean {
 /** Cuts between characters, and marks the cut. */
 export function shorten(text: string, max: number): string {
   if (text.length <= max) return text;
+  if (!mayCombine.test(text.slice(0, max + 1))) {
+    return `${text.slice(0, max - 1)}…`;
+  }
   let count = 0;
   let cut = 0;
   for (const { index } of graphemeSegments(text)) {

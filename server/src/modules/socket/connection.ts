@@ -4,12 +4,24 @@ import {
   type Language,
   type ServerFrame,
 } from '@doorstep/contract';
-import type { WebSocket } from 'ws';
+import * as ws from 'ws';
 import type { Session } from '../../platform/http/handlers';
 
 /** What may wait for a client that has stopped reading. */
 const MOST_UNREAD_BYTES = 4 << 20;
-const AS_TEXT = { binary: false };
+
+// ws exports its framing, but its types do not say so.
+const { Sender } = ws as unknown as {
+  Sender: { frame(data: Buffer, options: object): Buffer[] };
+};
+const WHOLE_TEXT = { fin: true, opcode: 1, mask: false, readOnly: true };
+
+/** The bytes on the wire, which are the same for every recipient. */
+export function encodeFrame(frame: ServerFrame): Buffer {
+  return Buffer.concat(
+    Sender.frame(Buffer.from(JSON.stringify(frame)), WHOLE_TEXT),
+  );
+}
 
 /** One open socket. Thousands sit idle, so it holds little and has no timer. */
 export class Connection {
@@ -26,7 +38,7 @@ export class Connection {
   static readonly #corked: Duplex[] = [];
 
   constructor(
-    readonly socket: WebSocket,
+    readonly socket: ws.WebSocket,
     private readonly stream: Duplex,
   ) {}
 
@@ -35,11 +47,11 @@ export class Connection {
   }
 
   send(frame: ServerFrame): void {
-    this.write(JSON.stringify(frame));
+    this.write(encodeFrame(frame));
   }
 
   /** All that one turn of the event loop writes leaves in one system call. */
-  write(json: string | Buffer): void {
+  write(bytes: Buffer): void {
     if (!this.isOpen) return;
     if (this.stream.writableCorked === 0) {
       // A closing frame would only queue behind the rest.
@@ -51,7 +63,7 @@ export class Connection {
         process.nextTick(Connection.#uncorkAll);
       }
     }
-    this.socket.send(json, AS_TEXT);
+    this.stream.write(bytes);
   }
 
   close(reason: keyof typeof closeCodes): void {

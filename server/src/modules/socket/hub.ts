@@ -2,7 +2,7 @@ import type { ServerFrame } from '@doorstep/contract';
 import { SECOND } from '../../platform/clock';
 import { type Context, perServer } from '../../platform/context';
 import type { Session } from '../../platform/http/handlers';
-import type { Connection } from './connection';
+import { type Connection, encodeFrame } from './connection';
 
 export const SWEEP_MS = 5 * SECOND;
 const SWEEPS_FOR_HELLO = 2;
@@ -65,10 +65,10 @@ class Hub {
   }
 
   #deliver(userIds: string[], frame: ServerFrame): void {
-    let json: Buffer | undefined;
+    let bytes: Buffer | undefined;
     for (const userId of userIds) {
       for (const connection of this.#byUser.get(userId) ?? []) {
-        connection.write((json ??= Buffer.from(JSON.stringify(frame))));
+        connection.write((bytes ??= encodeFrame(frame)));
       }
     }
   }

@@ -8,6 +8,7 @@ import type { Bus, BusEvent, Relay } from './bus';
 import { packetReader, senderOf, toPackets } from './packets';
 
 const BEAT_MS = 1000;
+const LULL_MS = 20;
 const MOST_SILENT_BEATS = 5;
 const QUERY_TIMEOUT_MS = 5000;
 
@@ -37,6 +38,7 @@ export class PostgresRelay implements Relay {
   #nextBatch: Promise<void> | null = null;
   #lostEvents = false;
   #timer?: NodeJS.Timeout;
+  #lull?: NodeJS.Timeout;
 
   constructor(
     url: string,
@@ -64,7 +66,9 @@ export class PostgresRelay implements Relay {
 
   send(event: BusEvent): void {
     this.#pending.push(event);
-    void this.#sendSoon();
+    if (!isFrame(event) || this.#silence.size > 1) return void this.#sendSoon();
+    // Probably nobody needs it, and a newcomer's greeting sends it at once.
+    this.#lull ??= setTimeout(() => void this.#sendSoon(), LULL_MS);
   }
 
   flush(): Promise<void> {
@@ -93,6 +97,8 @@ export class PostgresRelay implements Relay {
   async #sendPending(last: boolean): Promise<void> {
     let events = this.#lostEvents ? [GAP, ...this.#pending] : this.#pending;
     this.#pending = [];
+    clearTimeout(this.#lull);
+    this.#lull = undefined;
     if (events.some(isFrame) && (await this.#isAlone())) {
       events = events.filter(event => !isFrame(event));
       const isBeatDue = this.#silence.get(this.#id) !== 0;

@@ -13,7 +13,9 @@ const rows = [
 beforeAll(async () => {
   server = await startTestServer();
   const dated = rows.map((row, at) => ({ ...row, expiresAt: 2 ** 52 + at }));
-  await insertRows(server.ctx.db, 'attempts', dated).execute();
+  await server.ctx.transaction(tx =>
+    insertRows(tx, 'attempts', dated).execute(),
+  );
 });
 afterAll(() => server.close());
 

@@ -11,6 +11,7 @@ import {
   RawNode,
   type SelectModifierNode,
   SqliteQueryCompiler,
+  type ValueNode,
 } from 'kysely';
 
 interface ListTest {
@@ -32,7 +33,21 @@ function asListTest(node: BinaryOperationNode): ListTest | null {
   };
 }
 
+/** A statement's only parameter, for which SQLite runs it once for each row. */
+export class EachRow {
+  constructor(
+    readonly columns: string[],
+    readonly rows: object[],
+  ) {}
+}
+
 export class SqliteCompiler extends SqliteQueryCompiler {
+  protected override visitValue(node: ValueNode): void {
+    if (!(node.value instanceof EachRow)) return super.visitValue(node);
+    this.addParameter(node.value);
+    this.append(`@${node.value.columns.join(', @')}`);
+  }
+
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const list = asListTest(node);
     if (!list) return super.visitBinaryOperation(node);

@@ -11,7 +11,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { Semaphore } from '../semaphore';
-import { SqliteCompiler } from './compilers';
+import { EachRow, SqliteCompiler } from './compilers';
 
 const BUSY_TIMEOUT_MS = 10_000;
 
@@ -45,6 +45,10 @@ class Handle {
 
   run<Row>(sql: string, parameters: readonly unknown[] = []): QueryResult<Row> {
     const statement = this.prepare(sql);
+    if (parameters[0] instanceof EachRow) {
+      for (const row of parameters[0].rows) statement.run(row);
+      return { rows: [] };
+    }
     if (statement.reader) return { rows: statement.all(parameters) as Row[] };
     const { changes } = statement.run(parameters);
     return { rows: [], numAffectedRows: BigInt(changes) };
