@@ -106,6 +106,11 @@ async function expectOrderly(route, response: Response) {
     expect(text).toMatch(/^[A-Z](?!.*\{\{).* /);
 }
 
+/** One success of these would leave nothing for the next route to work on. */
+const spendsItsTarget = (name: RouteName) =>
+  routes[name].method === 'DELETE' ||
+  /^(hide|handle|resolve|redeemInvite|revoke|updateEditorCommunity)/.test(name);
+
 const names = (Object.keys(routes) as RouteName[]).filter(
   name => placesOf(routes[name]).length > 0,
 );
@@ -115,10 +120,9 @@ describe('bad input to', () => {
     const route = routes[name];
     const [rule] = rulesOf(name);
     const role = rule.may.at(-1)!;
-    const building =
-      route.method === 'GET' || route.auth === 'none'
-        ? shared
-        : await furnishBuilding(server);
+    const building = spendsItsTarget(name)
+      ? await furnishBuilding(server)
+      : shared;
     const places = placesOf(route);
     const examples = places.flatMap(place =>
       valuesFor(place).map(value => [place, value]),
