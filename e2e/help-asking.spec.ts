@@ -53,7 +53,9 @@ test('acceptance 4: a posted request is at the top, and an opted-in neighbour ge
 
   await press(author, 'Ask');
   await expect(titleField(author)).toBeFocused();
-  await author.keyboard.type('A ladder for an hour');
+  await author.keyboard.type('A ladder for an hour\n');
+  await expect(author.getByRole('textbox', { name: 'Details' })).toBeFocused();
+  await expect(titleField(author)).toHaveValue('A ladder for an hour');
   await press(author, 'Post');
 
   await neighbour.getByRole('button', { name: 'Ana asks for help' }).click();

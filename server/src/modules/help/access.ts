@@ -1,3 +1,4 @@
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/refusal';
 import { findAccess } from '../communities';
@@ -12,17 +13,20 @@ export interface ReplyAccess extends RequestAccess {
   reply: ReplyRow;
 }
 
+const selectRequest = (db: Db, id: string) =>
+  db.selectFrom('helpRequests').select(requestColumns).where('id', '=', id);
+const readRequest = compiledOnce(selectRequest);
+const readAndLockRequest = compiledOnce((db, id: string) =>
+  selectRequest(db, id).forNoKeyUpdate(),
+);
+
 /** Given a transaction, it locks the request: every write to one, or to its replies, holds that lock. */
-export function findRequest(
+export async function findRequest(
   db: Db,
   requestId: string,
 ): Promise<RequestRow | undefined> {
-  return db
-    .selectFrom('helpRequests')
-    .select(requestColumns)
-    .where('id', '=', requestId)
-    .$if(db.isTransaction, query => query.forNoKeyUpdate())
-    .executeTakeFirst();
+  const read = db.isTransaction ? readAndLockRequest : readRequest;
+  return (await read(db, requestId))[0];
 }
 
 export function findReply(
@@ -42,11 +46,7 @@ export async function findRequestAccess(
   userId: string,
   requestId: string,
 ): Promise<RequestAccess | null> {
-  const seen = await db
-    .selectFrom('helpRequests')
-    .select(requestColumns)
-    .where('id', '=', requestId)
-    .executeTakeFirst();
+  const [seen] = await readRequest(db, requestId);
   const access = seen && (await findAccess(db, userId, seen.communityId));
   if (!access) return null;
   // The membership is locked before the request, as it is when someone leaves.

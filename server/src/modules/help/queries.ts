@@ -1,16 +1,52 @@
-import type {
-  HelpReply,
-  HelpRequest,
-  Page,
-  RouteQuery,
+import {
+  type HelpReply,
+  type HelpRequest,
+  type HelpType,
+  limits,
+  type Page,
+  type RouteQuery,
 } from '@doorstep/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
-import { mapPage, type PageQuery, readPage } from '../../platform/paging';
+import {
+  decodeCursor,
+  encodeCursor,
+  mapPage,
+  type PageQuery,
+  readPage,
+} from '../../platform/paging';
 import { loadPeople } from '../accounts';
 import { presentPreviews, requestColumns, toReply } from './records';
 import { matchingWords } from './search/matching';
+
+/** Newest first. A null argument filters nothing. */
+function selectRequests(
+  db: Db,
+  communityId: string,
+  status: 'open' | 'resolved' | null,
+  type: HelpType | null,
+  authorId: string | null,
+  unanswered: 1 | null,
+  before: number | null,
+  limit: number,
+) {
+  let requests = db
+    .selectFrom('helpRequests')
+    .select(requestColumns)
+    .where('communityId', '=', communityId)
+    .where('status', status === null ? '<>' : '=', status ?? 'deleted');
+  if (type !== null) requests = requests.where('type', '=', type);
+  if (authorId !== null) requests = requests.where('authorId', '=', authorId);
+  // A literal, or the planner could not pick the partial index.
+  if (unanswered !== null)
+    requests = requests.where('replyCount', '=', sql.lit(0));
+  if (before !== null) requests = requests.where('createdAt', '<', before);
+  return requests.orderBy('createdAt', 'desc').limit(limit);
+}
+
+const readRequests = compiledOnce(selectRequests);
 
 export async function listRequests(
   ctx: Context,
@@ -18,26 +54,34 @@ export async function listRequests(
   communityId: string,
   query: RouteQuery<'listHelp'>,
 ): Promise<Page<HelpRequest>> {
-  const { q, only, type, status = q ? 'all' : 'open' } = query;
-  let requests = ctx.db
-    .selectFrom('helpRequests')
-    .select(requestColumns)
-    .where('communityId', '=', communityId)
-    .where(
-      'status',
-      status === 'all' ? '<>' : '=',
-      status === 'all' ? 'deleted' : status,
-    );
-  if (type) requests = requests.where('type', '=', type);
-  if (only === 'mine') requests = requests.where('authorId', '=', userId);
-  // A literal, or the planner could not pick the partial index.
-  if (only === 'unanswered')
-    requests = requests.where('replyCount', '=', sql.lit(0));
-  if (q) requests = requests.where(await matchingWords(ctx.db, communityId, q));
-  const { items, nextCursor } = await readPage(requests, query, 'desc', {
-    createdAt: 'number',
-  });
-  return { items: await presentPreviews(ctx, communityId, items), nextCursor };
+  const {
+    q,
+    only,
+    type,
+    cursor,
+    status = q ? 'all' : 'open',
+    limit = limits.pageSize,
+  } = query;
+  const selection: Parameters<typeof selectRequests> = [
+    ctx.db,
+    communityId,
+    status === 'all' ? null : status,
+    type ?? null,
+    only === 'mine' ? userId : null,
+    only === 'unanswered' ? 1 : null,
+    cursor ? decodeCursor(cursor, ['number'])[0] : null,
+    limit + 1,
+  ];
+  const rows = q
+    ? await selectRequests(...selection)
+        .where(await matchingWords(ctx.db, communityId, q))
+        .execute()
+    : await readRequests(...selection);
+  return {
+    items: await presentPreviews(ctx, communityId, rows.slice(0, limit)),
+    nextCursor:
+      rows.length > limit ? encodeCursor([rows[limit - 1]?.createdAt]) : null,
+  };
 }
 
 /** For the feed: newest first by (createdAt, id), from just past a position. */
@@ -49,23 +93,21 @@ export async function listOpenRequests(
     limit,
   }: { before: { createdAt: number; id: string } | null; limit: number },
 ): Promise<HelpRequest[]> {
-  let requests = ctx.db
-    .selectFrom('helpRequests')
-    .select(requestColumns)
-    .where('communityId', '=', communityId)
-    .where('status', '=', 'open');
-  if (before) {
-    requests = requests
-      .where('createdAt', '<=', before.createdAt)
-      .where(eb =>
-        eb('createdAt', '<', before.createdAt).or('id', '<', before.id),
-      );
-  }
-  return presentPreviews(
-    ctx,
+  // At most one request has the position's own time.
+  const rows = await readRequests(
+    ctx.db,
     communityId,
-    await requests.orderBy('createdAt', 'desc').limit(limit).execute(),
+    'open',
+    null,
+    null,
+    null,
+    before && before.createdAt + 1,
+    limit + 1,
   );
+  const past = rows.filter(
+    row => row.createdAt !== before?.createdAt || row.id < before.id,
+  );
+  return presentPreviews(ctx, communityId, past.slice(0, limit));
 }
 
 export async function listReplies(

@@ -70,7 +70,7 @@ export function ReplyDock({
 
   if (request.status !== 'open') {
     return (
-      <Banner tone="success" icon="check-circle" message={t('resolve.closed')}>
+      <Banner tone="neutral" icon="check-circle" message={t('resolve.closed')}>
         {actions.isMine && (
           <Button
             compact

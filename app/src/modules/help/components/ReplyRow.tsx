@@ -41,7 +41,7 @@ export function ReplyRow({
       <Avatar name={name} photoUrl={photoUrl} size={36} />
       <View style={styles.words}>
         <Inline style={styles.byline}>
-          <Text variant="smallStrong" style={styles.name}>
+          <Text variant="smallStrong" style={styles.label}>
             {name}
           </Text>
           {detail ? (
@@ -51,9 +51,9 @@ export function ReplyRow({
           ) : null}
         </Inline>
         {helpful && (
-          <Inline gap="xs">
+          <Inline gap="xs" style={styles.mark}>
             <Icon name="check-circle" size={16} color="success" />
-            <Text variant="smallStrong" color="success">
+            <Text variant="smallStrong" color="success" style={styles.label}>
               {t('reply.helpful')}
             </Text>
           </Inline>
@@ -80,15 +80,15 @@ const useStyles = defineStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.m,
-    paddingLeft: size.gutter,
-    paddingRight: size.target,
+    paddingHorizontal: size.gutter,
     paddingVertical: space.m,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
   helpful: { backgroundColor: colors.successWash },
   words: { flex: 1, gap: space.xs },
-  byline: { rowGap: 0 },
-  name: { flexShrink: 1 },
+  byline: { rowGap: 0, marginRight: size.target - space.m },
+  mark: { flexWrap: 'nowrap' },
+  label: { flexShrink: 1 },
   menu: { position: 'absolute', top: 0, right: space.xs },
 }));

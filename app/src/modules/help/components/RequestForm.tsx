@@ -9,12 +9,13 @@ import {
   Button,
   FormChoice,
   FormField,
+  IconButton,
   PhotoField,
   ScrollScreen,
   useDraftForm,
 } from '~/common/ui';
 import type { LocalFile } from '~/services';
-import { space } from '~/styles';
+import { size, space, useIsCramped } from '~/styles';
 import type { RequestText } from '../types';
 import { SimilarRequests } from './SimilarRequests';
 
@@ -62,6 +63,7 @@ export function RequestForm({
     const kept = form.getValues();
     return kept.title !== initial.title || (kept.body || null) !== initial.body;
   });
+  const cramped = useIsCramped();
   const [photo, setPhoto] = useState(initialPhoto);
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const typedTitle = useWatch({ control: form.control, name: 'title' });
@@ -73,7 +75,10 @@ export function RequestForm({
   }
 
   const submit = form.submitWith(async ({ type, title, body }) => {
-    await onSubmit({ type, title, body: body ?? null }, photo);
+    await onSubmit(
+      { type, title: title.replace(/\s*\n\s*/g, ' '), body: body ?? null },
+      photo,
+    );
     clearDraft();
     onDone();
   });
@@ -83,14 +88,23 @@ export function RequestForm({
       title={title}
       // In the bar, where the keyboard never covers it.
       actions={
-        <View style={styles.submit}>
-          <Button
-            compact
+        cramped ? (
+          <IconButton
+            icon="send"
+            color="accent"
             label={submitLabel}
-            busy={isSubmitting}
             onPress={submit}
           />
-        </View>
+        ) : (
+          <View style={styles.submit}>
+            <Button
+              compact
+              label={submitLabel}
+              busy={isSubmitting}
+              onPress={submit}
+            />
+          </View>
+        )
       }>
       {errors.root?.message ? (
         <Banner tone="danger" message={errors.root.message} announced />
@@ -113,7 +127,11 @@ export function RequestForm({
         placeholder={t('ask.titlePlaceholder')}
         autoFocus={suggestFrom !== undefined}
         enterKeyHint="next"
+        // It wraps, so that all 80 characters stay in sight, but Return moves on.
+        multiline
+        style={styles.title}
         submitBehavior="submit"
+        blurOnSubmit
         onSubmitEditing={() => form.setFocus('body')}
       />
       {suggestFrom && (
@@ -149,5 +167,6 @@ export function RequestForm({
 }
 
 const styles = StyleSheet.create({
+  title: { minHeight: size.target },
   submit: { marginRight: space.m, maxWidth: '45%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo, Stack, Text } from '~/common/ui';
-import { space } from '~/styles';
+import { space, useIsCramped } from '~/styles';
 
 interface Props {
   title: string;
@@ -17,9 +17,10 @@ export function RequestPreview({
   photoUrl,
   localUri,
 }: Props): ReactElement {
+  const cramped = useIsCramped();
   return (
-    <View style={styles.row}>
-      <Stack gap="xs" style={styles.words}>
+    <View style={[styles.frame, !cramped && styles.beside]}>
+      <Stack gap="xs" style={!cramped && styles.words}>
         <Text variant="subheading">{title}</Text>
         {body ? (
           <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>
@@ -33,12 +34,8 @@ export function RequestPreview({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.m,
-    marginBottom: space.xs,
-  },
+  frame: { gap: space.m, marginBottom: space.xs },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { flex: 1 },
   photo: { width: 72, aspectRatio: 1 },
 });

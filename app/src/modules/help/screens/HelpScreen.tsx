@@ -12,6 +12,7 @@ import {
   useSettled,
 } from '~/common/ui';
 import { useActiveCommunity, useMe, useOutboxItems } from '~/services';
+import { useIsCramped } from '~/styles';
 import { ListControls } from '../components/ListControls';
 import { ListNotices } from '../components/ListNotices';
 import { QueuedRequestCard } from '../components/QueuedRequestCard';
@@ -40,6 +41,7 @@ function CommunityRequests({
   const { t } = useTranslation('help');
   const navigation = useNavigation();
   const me = useMe();
+  const cramped = useIsCramped();
   const list = useRef<FlashListRef<HelpRequest>>(null);
   const [filter, setFilter] = useState(noFilter);
   const [search, setSearch] = useState('');
@@ -86,6 +88,16 @@ function CommunityRequests({
     show(noFilter, '');
   }
 
+  // Under large text they scroll away, to leave the requests some room.
+  const controls = (
+    <ListControls
+      search={search}
+      onSearch={text => show(filter, text)}
+      filter={filter}
+      onFilter={next => show(next, search)}
+    />
+  );
+
   const empty = words ? (
     <EmptyState
       icon="search-off"
@@ -102,12 +114,7 @@ function CommunityRequests({
 
   return (
     <View style={styles.fill}>
-      <ListControls
-        search={search}
-        onSearch={text => show(filter, text)}
-        filter={filter}
-        onFilter={next => show(next, search)}
-      />
+      {!cramped && controls}
       <List
         ref={list}
         query={query}
@@ -124,14 +131,17 @@ function CommunityRequests({
           />
         )}
         header={
-          words ? null : (
-            <>
-              <ListNotices communityId={communityId} activity={activity} />
-              {queued.map(item => (
-                <QueuedRequestCard key={item.clientId} item={item} />
-              ))}
-            </>
-          )
+          <>
+            {cramped && controls}
+            {!words && (
+              <>
+                <ListNotices communityId={communityId} activity={activity} />
+                {queued.map(item => (
+                  <QueuedRequestCard key={item.clientId} item={item} />
+                ))}
+              </>
+            )}
+          </>
         }
         empty={queued.length > 0 && !words ? null : empty}
         onScroll={({ nativeEvent }) =>

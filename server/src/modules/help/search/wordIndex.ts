@@ -1,18 +1,22 @@
 // A request's entries are stored twice. `helpWords` finds the few requests that
 // hold a rare word; `helpRequests.words` tells whether a given one holds a word.
 import { sql } from 'kysely';
-import { inChunks } from '../../../platform/database/chunks';
+import { compiledOnce } from '../../../platform/database/compiled';
 import type { Db, Tx } from '../../../platform/database/database';
+import { insertRows } from '../../../platform/database/rows';
 import type { RequestRow } from '../records';
 import { entriesOfText, entriesOfTitle } from './words';
 
+const readWords = compiledOnce((db, id: string) =>
+  db.selectFrom('helpRequests').select('words').where('id', '=', id),
+);
+const writeWords = compiledOnce((db, id: string, words: string) =>
+  db.updateTable('helpRequests').set({ words }).where('id', '=', id),
+);
+
 async function readEntries(tx: Tx, requestId: string): Promise<Set<string>> {
-  const { words } = await tx
-    .selectFrom('helpRequests')
-    .select('words')
-    .where('id', '=', requestId)
-    .executeTakeFirstOrThrow();
-  return new Set(words.split(' ').slice(1));
+  const [request] = await readWords(tx, requestId);
+  return new Set(request?.words.split(' ').slice(1));
 }
 
 async function writeEntries(
@@ -32,17 +36,14 @@ async function writeEntries(
       .where('askedAt', '=', askedAt)
       .execute();
   }
-  for (const words of inChunks(added)) {
-    await tx
-      .insertInto('helpWords')
-      .values(words.map(word => ({ communityId, word, askedAt })))
-      .execute();
+  if (added.length > 0) {
+    await insertRows(
+      tx,
+      'helpWords',
+      added.map(word => ({ communityId, word, askedAt })),
+    ).execute();
   }
-  await tx
-    .updateTable('helpRequests')
-    .set({ words: ['', ...after].join(' ') })
-    .where('id', '=', id)
-    .execute();
+  await writeWords(tx, id, ['', ...after].join(' '));
 }
 
 /** Makes the index match a locked request and its stored replies. */

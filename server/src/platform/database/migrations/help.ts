@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { SqliteAdapter, sql } from 'kysely';
 import { type Migration, primary, references, required } from '../columns';
 
 const createRequests: Migration = async ({ schema }) => {
@@ -81,6 +81,12 @@ export const createHelp: Migration = async db => {
     .addColumn('word', 'text', required)
     .addColumn('askedAt', 'integer', required)
     .addPrimaryKeyConstraint('helpWordsKey', ['communityId', 'word', 'askedAt'])
+    // SQLite would otherwise store each row twice: in the table and in its key.
+    .modifyEnd(
+      db.getExecutor().adapter instanceof SqliteAdapter
+        ? sql`without rowid`
+        : sql``,
+    )
     .execute();
 
   await db.schema
