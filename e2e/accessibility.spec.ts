@@ -26,6 +26,24 @@ test('the tour stops at every screen', () => {
   expect(missed).toEqual([]);
 });
 
+test('the checks find the faults that they look for', async ({ open }) => {
+  const page = await open(null);
+  await settle(page);
+  await page.evaluate(() => {
+    const button = document.body.appendChild(document.createElement('button'));
+    button.style.cssText =
+      'position: fixed; left: 380px; top: 830px; width: 30px; height: 30px';
+  });
+  expect(await axeFaults(page)).toContainEqual(
+    expect.stringMatching(/^button-name/),
+  );
+  expect(await layoutFaults(page)).toEqual([
+    'too small: ',
+    'cut at the side: ',
+    'out of reach: ',
+  ]);
+});
+
 for (const stop of stops) {
   test(`${stop.name} passes axe in light and dark, and fits 320 points at 200% text`, async ({
     server,

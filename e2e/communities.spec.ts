@@ -250,6 +250,9 @@ test('someone who is removed lands on Join, still signed in, and is told why a c
     params: { ...community.params, userId: ana.id },
   });
 
+  await expect(
+    page.getByText(`You are no longer a member of ${community.name}.`),
+  ).toBeVisible();
   await expectScreen(page, 'Join community');
   await enterCode(page, await invite(community));
   await expect(page.getByRole('alert')).toContainText(

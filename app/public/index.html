@@ -55,6 +55,9 @@
         outline: 2px solid var(--accent);
         outline-offset: -2px;
       }
+      [role='dialog'] [tabindex='-1'] {
+        outline: none;
+      }
       /* A ring inside a filled button would not show. */
       [data-ring='outside']:focus-visible {
         outline-offset: 2px;

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useDepartureNotice } from '~/modules/communities';
 import { useSession } from '~/services';
 import type { Stage } from './places';
 import { StageNavigator } from './StageNavigator';
@@ -6,6 +7,7 @@ import { StageNavigator } from './StageNavigator';
 /** Starts a new history whenever the person or their stage changes, so no screen outlives its session. */
 export function Navigation(): ReactElement {
   const { status, user, active } = useSession();
+  useDepartureNotice();
   const stage: Stage =
     status !== 'signedIn' ? 'signedOut' : active ? 'member' : 'newcomer';
   const key = `${stage} ${user?.id}`;

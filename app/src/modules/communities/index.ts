@@ -5,6 +5,7 @@ export { CommunitySettings } from './components/CommunitySettings';
 export { LastReferentWarnings } from './components/LastReferentWarnings';
 export { LeaveRow } from './components/LeaveRow';
 export { useCommunityPicker } from './hooks/useCommunityPicker';
+export { useDepartureNotice } from './hooks/useDepartureNotice';
 export { HandoverScreen } from './screens/HandoverScreen';
 export { JoinScreen } from './screens/JoinScreen';
 export { ProfileScreen } from './screens/ProfileScreen';

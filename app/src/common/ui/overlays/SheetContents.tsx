@@ -39,7 +39,8 @@ export interface Menu extends Heading {
 
 function SheetHeading({ title, message }: Heading): ReactElement {
   return (
-    <Stack padded gap="s">
+    // A browser starts its focus here, and not on a button that deletes.
+    <Stack padded gap="s" tabIndex={-1}>
       <Text variant="heading" heading={2}>
         {title}
       </Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, useSheets, useToast } from '~/common/ui';
+import { ListRow, useSheets } from '~/common/ui';
 import { useAttempt } from '~/common/useAttempt';
 import { useGoHome } from '~/common/useGoHome';
 import { useActiveCommunity, useMemberships, useServices } from '~/services';
@@ -11,7 +11,6 @@ export function LeaveRow(): ReactElement {
   const { t } = useTranslation('communities');
   const { api, session, userId } = useServices();
   const { confirm, showMenu } = useSheets();
-  const toast = useToast();
   const navigation = useNavigation();
   const goHome = useGoHome();
   const hasOthers = useMemberships().length > 1;
@@ -28,7 +27,6 @@ export function LeaveRow(): ReactElement {
     if (!agreed) return;
     await api.call('removeMember', { params: { communityId, userId } });
     await session.refresh();
-    toast(t('leave.done', { name }));
     if (hasOthers) goHome();
   }
 
