@@ -339,19 +339,24 @@ test('a feed that cannot be loaded offers Retry, and still offers Raise alert', 
 }) => {
   const page = await open(community.referent);
   await expect(page.getByText('No news yet.')).toBeVisible();
-  await page.context().route('**/feed?*', route =>
-    route.fulfill({
-      status: 500,
-      json: { code: 'internal', message: 'Broken' },
-    }),
-  );
+  let broken = true;
+  await page
+    .context()
+    .route('**/feed?*', route =>
+      broken
+        ? route.fulfill({
+            status: 500,
+            json: { code: 'internal', message: 'Broken' },
+          })
+        : route.continue(),
+    );
   await page.getByRole('radio', { name: 'City' }).click();
   await expect(page.getByText('This could not be loaded')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Raise alert' })).toBeVisible();
-  const again = page.waitForRequest('**/feed?*');
-  await press(page, 'Retry');
-  await again;
-  await page.context().unroute('**/feed?*');
+  // The app also retries by itself, so the server mends only at the press.
+  await page.exposeFunction('mend', () => (broken = false));
+  await page.evaluate("addEventListener('pointerdown', mend, true)");
+  await page.getByRole('button', { name: 'Retry' }).click({ delay: 200 });
   await expect(page.getByText('No news yet.')).toBeVisible();
 });
 
