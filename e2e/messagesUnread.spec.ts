@@ -174,3 +174,40 @@ test('a thread of 50,000 messages opens at its end and pages back without a gap'
   await page.getByRole('button', { name: 'Go to the latest message' }).click();
   await expect(bubble(page, 'Message 50000.')).toBeInViewport();
 });
+
+test('a thread under another screen keeps its place, and loads no more', async ({
+  server,
+  community,
+  open,
+}) => {
+  const ana = await community.addMember('Ana');
+  const ben = await community.addMember('Ben');
+  await seedThread(server, community, [ana, ben], 300);
+  const page = await open(ana, threadPath(community, ben));
+  const reading = bubble(page, 'Message 280.');
+  await scrollTo(page, reading, -200);
+  await reading.hover();
+  const place = await reading.boundingBox();
+
+  await page.getByRole('button', { name: 'Profile of Ben' }).click();
+  await page.getByRole('button', { name: 'Block' }).hover();
+  expect(
+    await page.getByRole('article', { includeHidden: true }).count(),
+  ).toBeLessThan(45);
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  expect(await reading.boundingBox()).toEqual(place);
+});
+
+test('a thread that just fits the screen shows all its messages', async ({
+  community,
+  open,
+}) => {
+  const ana = await community.addMember('Ana');
+  const texts = numbered('Short', 15);
+  await say(community, ana, community.referent, ...texts);
+
+  const page = await open(ana, threadPath(community, community.referent));
+
+  await expect.poll(() => shownTexts(page)).toEqual(texts);
+});

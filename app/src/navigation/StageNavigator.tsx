@@ -15,6 +15,7 @@ import type { ScreenName, ScreenParams } from '~/common/routes';
 import { useReducedMotion, useSheets } from '~/common/ui';
 import { PushNotices } from '~/modules/notifications';
 import { useServices, useSession } from '~/services';
+import { Layer, layerOptions } from './layers';
 import { linkingFor, routeForPath, stateForPath } from './links';
 import { openPath } from './openPath';
 import { homes, isOpenTo, type Stage } from './places';
@@ -72,8 +73,13 @@ export function StageNavigator({ stage, atLaunch }: Props): ReactElement {
       }}>
       <Stack.Navigator
         initialRouteName={homes[stage]}
-        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        screenLayout={({ children }) => (
+          <Layer>
+            <ScreenFrame>{children}</ScreenFrame>
+          </Layer>
+        )}
         screenOptions={{
+          ...layerOptions,
           headerShown: false,
           animation: reducedMotion ? 'none' : 'default',
         }}>

@@ -6,6 +6,7 @@ import { FeedScreen } from '~/modules/feed';
 import { HelpScreen } from '~/modules/help';
 import { InfoScreen } from '~/modules/info';
 import { MessagesScreen } from '~/modules/messages';
+import { Layer } from './layers';
 import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
 
@@ -25,7 +26,11 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={props => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
+      screenLayout={({ children }) => (
+        <Layer>
+          <TabFrame>{children}</TabFrame>
+        </Layer>
+      )}
       screenOptions={{ headerShown: false }}>
       {names.map(name => (
         <Tab.Screen

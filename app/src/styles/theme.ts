@@ -1,8 +1,27 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { palettes, type Colors } from './colors';
 
-export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+type Scheme = keyof typeof palettes;
+
+const systemScheme = (): Scheme =>
+  Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+
+// One subscription for the whole app: useColorScheme would make one for every piece of text.
+let currentScheme = systemScheme();
+const watchers = new Set<() => void>();
+Appearance.addChangeListener(() => {
+  currentScheme = systemScheme();
+  watchers.forEach(notify => notify());
+});
+
+function watchScheme(notify: () => void): () => void {
+  watchers.add(notify);
+  return () => watchers.delete(notify);
+}
+
+export function useScheme(): Scheme {
+  return useSyncExternalStore(watchScheme, () => currentScheme);
 }
 
 export function useColors(): Colors {
@@ -13,7 +32,7 @@ export function useColors(): Colors {
 export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Styles>,
 ): () => Styles {
-  const sheets: Partial<Record<keyof typeof palettes, Styles>> = {};
+  const sheets: Partial<Record<Scheme, Styles>> = {};
   return function useStyles() {
     const scheme = useScheme();
     return (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));

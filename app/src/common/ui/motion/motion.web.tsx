@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 type Parts = typeof import('./animatedParts');
 
-const settleMs = 1000;
+const settleMs = 2500;
 let loaded: Parts | null = null;
 
 async function loadParts(): Promise<Parts> {

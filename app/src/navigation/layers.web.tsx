@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+/**
+ * Otherwise the screens behind get `display: none`. Their rows then measure
+ * nothing, so a list draws them all and loads every page that there is.
+ */
+export const layerOptions: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+};
+
+/** Hides a screen that is not in front, from the keyboard too, and leaves it its size. */
+export function Layer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={useIsFocused() ? styles.front : styles.behind}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  front: { flex: 1 },
+  behind: { flex: 1, visibility: 'hidden' } as ViewStyle,
+});
