@@ -91,8 +91,9 @@ export async function* readArchive(path: string): AsyncGenerator<Entry> {
     () => {},
   );
   const checksum = new Checksum();
-  for await (const content of tar) {
-    const { name, size = 0 } = content.header;
+  for await (const source of tar) {
+    const { name, size = 0 } = source.header;
+    const content = source as AsyncIterable<Buffer>;
     if (name === CHECKSUM) {
       if (size === 64 && (await text(content)) === checksum.finish()) return;
       throw new DamagedArchive(path, 'its checksum is wrong');

@@ -3,8 +3,15 @@ const PATIENCE_MS = 30_000;
 /** Things that arrive by themselves, which a test waits for without sleeping. */
 export class Arrivals<Item> {
   readonly all: Item[] = [];
+  #ended = false;
   readonly #taken = new Set<number>();
   readonly #waiting = new Set<() => void>();
+
+  /** Nothing more will come: whoever waits fails at once. */
+  end(): void {
+    this.#ended = true;
+    for (const check of this.#waiting) check();
+  }
 
   add(item: Item): void {
     this.all.push(item);
@@ -32,10 +39,11 @@ export class Arrivals<Item> {
       }, PATIENCE_MS);
       const check = (): void => {
         const at = this.all.findIndex(matches);
-        if (at < 0) return;
+        if (at < 0 && !this.#ended) return;
         this.#waiting.delete(check);
         clearTimeout(timer);
-        resolve(this.all[at] as Item);
+        if (at < 0) reject(missing);
+        else resolve(this.all[at] as Item);
       };
       this.#waiting.add(check);
       check();

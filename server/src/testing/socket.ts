@@ -16,6 +16,7 @@ export class TestSocket {
   private constructor(readonly raw: WebSocket) {
     raw.on('message', data => this.#frames.add(JSON.parse(String(data))));
     raw.on('error', () => {});
+    raw.on('close', () => this.#frames.end());
     this.closed = new Promise(resolve => raw.on('close', resolve));
   }
 
