@@ -1,8 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const [reactNativePackages, ...neverTransformed] = transformIgnorePatterns;
-const alsoTransformed =
-  '@sentry|@shopify/flash-list|@hookform|unicode-segmenter|uuid';
+const alsoTransformed = '@sentry|@shopify/flash-list|unicode-segmenter|uuid';
 
 const project = platform => ({
   preset: `jest-expo/${platform}`,

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { installBrowser } from './install-browser';
 import { run, runTool } from './run';
 
 const folder = mkdtempSync(join(tmpdir(), 'doorstep-package-'));
@@ -28,7 +29,10 @@ try {
   }
   const env = { DOORSTEP_COMMAND: join(folder, 'node_modules/.bin/doorstep') };
   const args = ['test', 'e2e/firstRun'];
-  process.exitCode = (await runTool('@playwright/test', args, { env })) ? 0 : 1;
+  const passed =
+    (await installBrowser()) &&
+    (await runTool('@playwright/test', args, { env }));
+  process.exitCode = passed ? 0 : 1;
 } finally {
   rmSync(folder, { recursive: true });
 }
