@@ -55,8 +55,8 @@ for (const stop of stops) {
     const faults = [...(await axeFaults(page)), ...(await layoutFaults(page))];
 
     await page.emulateMedia({ colorScheme: 'dark' });
-    await page.setViewportSize({ width: 320, height: 568 });
     await setTextSize(page, 200);
+    await page.setViewportSize({ width: 320, height: 568 });
     await settle(page);
     faults.push(...(await axeFaults(page)), ...(await layoutFaults(page)));
     expect([...new Set(faults)]).toEqual([]);

@@ -51,6 +51,9 @@
         border-radius: 22px;
         background: url('/icon-192.png') center / cover;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       :focus-visible {
         outline: 2px solid var(--accent);
         outline-offset: -2px;

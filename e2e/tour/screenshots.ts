@@ -15,7 +15,7 @@ const looks = [
   ['desktop-light', desktop, 'light', 100],
   ['320-light', small, 'light', 100],
   ['320-dark', small, 'dark', 100],
-  ['320-large-text', small, 'dark', 200],
+  ['320-large-text', { width: 320, height: 568 }, 'light', 200],
 ] as const;
 // LOOKS=390-light,390-dark takes only those.
 const wanted = process.env.LOOKS?.split(',');
@@ -24,9 +24,9 @@ const wanted = process.env.LOOKS?.split(',');
 async function photograph(page: Page, name: string) {
   for (const [look, size, colorScheme, textSize] of looks) {
     if (wanted && !wanted.includes(look)) continue;
+    await setTextSize(page, textSize);
     await page.setViewportSize(size);
     await page.emulateMedia({ colorScheme });
-    await setTextSize(page, textSize);
     await settle(page);
     await page.screenshot({ path: `screenshots/${look}/${name}.png` });
   }

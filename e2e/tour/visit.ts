@@ -94,7 +94,7 @@ export async function arrive(page: Page, stop: Stop): Promise<void> {
 
 const sessions = new WeakMap<Page, CDPSession>();
 
-/** Changes the browser's own text size setting. */
+/** Changes the browser's own text size setting. Media queries follow at the next resize. */
 export async function setTextSize(page: Page, percent: number): Promise<void> {
   const session =
     sessions.get(page) ?? (await page.context().newCDPSession(page));

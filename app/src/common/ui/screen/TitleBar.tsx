@@ -31,11 +31,7 @@ export function TitleBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const titleVariant = leading
-    ? 'subheading'
-    : onBack && subtitle
-      ? 'heading'
-      : 'title';
+  const titleVariant = leading ? 'subheading' : onBack ? 'heading' : 'title';
   return (
     <View style={[styles.ground, { paddingTop: top }]}>
       <View style={[styles.bar, onBack && styles.withBack]}>
