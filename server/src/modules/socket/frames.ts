@@ -1,5 +1,6 @@
 import { languages } from '@doorstep/contract';
 import type { Context } from '../../platform/context';
+import { parseCallersJson } from '../../platform/json';
 import { toRefusal } from '../../platform/refusal';
 import { authenticate } from '../accounts';
 import { queueSend } from '../messages';
@@ -13,7 +14,7 @@ const MOST_IN_FLIGHT = 256;
 
 function parseFrame(text: string): Frame | null {
   try {
-    const frame: unknown = JSON.parse(text);
+    const frame = parseCallersJson(text);
     return typeof frame === 'object' ? (frame as Frame | null) : null;
   } catch {
     return null;

@@ -8,6 +8,7 @@ import Fastify, {
 } from 'fastify';
 import { SECOND } from '../clock';
 import type { Context } from '../context';
+import { parseCallersJson } from '../json';
 import { Refusal, toRefusal } from '../refusal';
 import { chooseLanguage } from '../texts';
 import { addApi } from './api';
@@ -47,9 +48,9 @@ function readBodiesAsJson(app: FastifyInstance): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'string' }, (_, text, done) => {
     try {
-      done(null, text ? JSON.parse(String(text).trimStart()) : undefined);
-    } catch {
-      done(new Refusal('malformed'));
+      done(null, text ? parseCallersJson(String(text).trimStart()) : undefined);
+    } catch (refusal) {
+      done(refusal as Refusal);
     }
   });
 }
