@@ -239,6 +239,8 @@ test("a test mail shows the mail server's own answer", async () => {
   expectOneLine(await site.run(command), 1, 'SMTP_URL is not set');
   expect((await site.run(command, env)).code).toBe(0);
   expect(mailbox.to('host@example.org')).toHaveLength(1);
+  const SMTP_URL = env.SMTP_URL.replace('//', '//me:hunter2@');
+  expectOneLine(await site.run(command, { SMTP_URL }), 1, 'STARTTLS');
   mailbox.refuseWith = 554;
   expectOneLine(await site.run(command, env), 1, '554');
 });

@@ -18,8 +18,11 @@ export interface MailTransport {
 export const SMTP_CONNECTIONS = 5;
 
 export function smtpTransport(url: string, from: string): MailTransport {
+  const { password, searchParams } = new URL(url);
   const transporter = createTransport({
     url,
+    // Otherwise the password goes in clear to whoever hides the offer of TLS.
+    ...(password && !searchParams.has('requireTLS') && { requireTLS: true }),
     pool: true,
     maxConnections: SMTP_CONNECTIONS,
     maxRequeues: 0,
