@@ -84,7 +84,7 @@ export default defineConfig(
     rules: { 'no-restricted-globals': ['error', ...browserOnly] },
   },
   {
-    files: [...tests, 'e2e/**'],
+    files: [...tests, 'e2e/**', '**/testing/**'],
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',

@@ -340,16 +340,14 @@ test('a feed that cannot be loaded offers Retry, and still offers Raise alert', 
   const page = await open(community.referent);
   await expect(page.getByText('No news yet.')).toBeVisible();
   let broken = true;
-  await page
-    .context()
-    .route('**/feed?*', route =>
-      broken
-        ? route.fulfill({
-            status: 500,
-            json: { code: 'internal', message: 'Broken' },
-          })
-        : route.continue(),
-    );
+  await page.context().route('**/feed?*', route =>
+    broken
+      ? route.fulfill({
+          status: 500,
+          json: { code: 'internal', message: 'Broken' },
+        })
+      : route.continue(),
+  );
   await page.getByRole('radio', { name: 'City' }).click();
   await expect(page.getByText('This could not be loaded')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Raise alert' })).toBeVisible();

@@ -3,7 +3,6 @@ import type { Clock } from './clock';
 import type { Db, Transact } from './database/database';
 import type { Log } from './log';
 import type { MailQueue } from './mail/queue';
-import type { Module } from './module';
 import type { Settings } from './settings';
 import type { FileStore } from './store/store';
 
@@ -21,7 +20,6 @@ export interface Context {
   store: FileStore;
   /** Where people reach this server, for links in mail. No final slash. */
   publicUrl: string;
-  modules: readonly Module[];
 }
 
 /** State of a module's own, such as a cache, made once for each server. */

@@ -62,3 +62,10 @@ export interface Module {
   /** Fills the demo once, in module order. It sends no mail. */
   addSamples?(ctx: Context, sample: Sample): Promise<void>;
 }
+
+// Declared here because a module's handlers take the context.
+declare module './context' {
+  interface Context {
+    modules: readonly Module[];
+  }
+}
