@@ -58,7 +58,7 @@ export class Bus {
     ]);
   }
 
-  /** Resolves once all emitted so far is on its way to the other servers. */
+  /** Resolves once the other servers have heard all emitted so far. */
   async flush(): Promise<void> {
     await this.relay?.flush();
   }

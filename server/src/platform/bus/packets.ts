@@ -4,6 +4,9 @@ import type { BusEvent } from './bus';
 
 export interface Batch {
   events: BusEvent[];
+  /** Asks each server to sign this receipt, once it has heard all before it. */
+  asks?: string[];
+  signs?: string[];
   /** The sender is stopping, and has nothing more to tell. */
   last?: boolean;
 }

@@ -6,6 +6,7 @@ import type { Log } from '../log';
 import { Semaphore } from '../semaphore';
 import type { Bus, BusEvent, Relay } from './bus';
 import { packetReader, senderOf, toPackets } from './packets';
+import { Receipts } from './receipts';
 
 const BEAT_MS = 1000;
 const LULL_MS = 20;
@@ -29,6 +30,7 @@ export class PostgresRelay implements Relay {
   readonly #id = newId();
   readonly #options: pg.ClientConfig;
   readonly #sender: pg.Pool;
+  readonly #receipts = new Receipts();
   readonly #turns = new Semaphore(1);
   /** Beats since each server was last heard, this one included. */
   readonly #silence = new Map<string, number>();
@@ -71,14 +73,17 @@ export class PostgresRelay implements Relay {
     this.#lull ??= setTimeout(() => void this.#sendSoon(), LULL_MS);
   }
 
-  flush(): Promise<void> {
-    return this.#nextBatch ?? this.#turns.run(() => {});
+  async flush(): Promise<void> {
+    const others = new Set(this.#silence.keys());
+    others.delete(this.#id);
+    const heard = others.size > 0 && this.#receipts.askOf(others);
+    await Promise.all([this.#sendSoon(), heard]);
   }
 
   async close(): Promise<void> {
     clearInterval(this.#timer);
     await this.#connecting;
-    await this.flush();
+    await this.#sendSoon();
     await this.#turns.run(() => this.#sendPending(true));
     const listener = this.#listener;
     this.#listener = null;
@@ -97,6 +102,7 @@ export class PostgresRelay implements Relay {
   async #sendPending(last: boolean): Promise<void> {
     let events = this.#lostEvents ? [GAP, ...this.#pending] : this.#pending;
     this.#pending = [];
+    const receipts = this.#receipts.takeNews();
     clearTimeout(this.#lull);
     this.#lull = undefined;
     if (events.some(isFrame) && (await this.#isAlone())) {
@@ -108,7 +114,7 @@ export class PostgresRelay implements Relay {
       await this.#sender.query({
         name: 'notify',
         text: `select count(pg_notify(${CHANNEL}, packet)) from unnest($1::text[]) packet`,
-        values: [toPackets(this.#id, { events, last })],
+        values: [toPackets(this.#id, { events, last, ...receipts })],
       });
       this.#lostEvents = false;
     } catch {
@@ -168,8 +174,11 @@ export class PostgresRelay implements Relay {
     this.#silence.set(sender, 0);
     if (sender === this.#id) return;
     const batch = read(packet);
-    if (batch?.last) this.#silence.delete(sender);
-    for (const event of batch?.events ?? []) this.bus.deliver(event);
+    if (!batch) return;
+    if (batch.last) this.#silence.delete(sender);
+    for (const event of batch.events) this.bus.deliver(event);
+    this.#receipts.hear(sender, batch);
+    if (this.#receipts.hasNews) void this.#sendSoon();
   }
 
   #beat(): void {

@@ -70,6 +70,20 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
     expect(await there.socket.closed).toBe(4401);
   });
 
+  test('a flush ends only once the other server has heard', async () => {
+    await pair();
+    let heard = 0;
+    two.ctx.bus.on(
+      'sessionsEnded',
+      ({ userId }) => (heard += Number(userId === 'nobody')),
+    );
+    for (let sent = 1; sent <= 50; sent++) {
+      one.ctx.bus.emit('sessionsEnded', { userId: 'nobody', sessionIds: [] });
+      await one.ctx.bus.flush();
+      expect(heard).toBe(sent);
+    }
+  });
+
   test('a removal holds on both', async () => {
     const { home, bob, there } = await pair();
     await home.referent.call('removeMember', {
