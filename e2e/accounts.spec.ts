@@ -1,6 +1,7 @@
 import { expect, MINUTE, networkOf, test, type TestServer } from './support';
 import {
   answer,
+  answerAfterSignOut,
   expectScreen,
   password,
   press,
@@ -236,6 +237,7 @@ test.describe('on a server with mail', () => {
       (await server.mailbox.next(email)).code,
     );
     await type(page, 'New password', password);
+    await answerAfterSignOut(page, '**/auth/new-password', 'POST');
     await press(page, 'Save password');
 
     await expectScreen(page, 'Feed');

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, networkOf, test, type TestPerson } from './support';
 import {
   answer,
+  answerAfterSignOut,
   expectScreen,
   password,
   press,
@@ -170,6 +171,7 @@ test('deleting an account asks first, then returns to Welcome', async ({
   await answer(page, 'Cancel');
   await ana.call('getMe');
 
+  await answerAfterSignOut(page, '**/api/v1/me', 'DELETE');
   await press(page, 'Delete my account');
   await answer(page, 'Delete for good');
   await expectScreen(page, 'Doorstep');

@@ -39,3 +39,17 @@ export async function signIn(
   await type(page, 'Password', typed);
   await press(page, 'Sign in');
 }
+
+/** Holds back the answer to a call that ends the session until the app has heard so from its socket. */
+export async function answerAfterSignOut(
+  page: Page,
+  url: string,
+  method: string,
+): Promise<void> {
+  await page.route(url, async route => {
+    if (route.request().method() !== method) return route.fallback();
+    const response = await route.fetch();
+    await expectScreen(page, 'Doorstep');
+    await route.fulfill({ response });
+  });
+}

@@ -1,8 +1,4 @@
-import {
-  useIsFocused,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,10 +20,8 @@ export function TabFrame({
   const name = useRoute().name as keyof TabParams;
   const { community, membership } = useActiveCommunity();
   const picker = useCommunityPicker(useUnreadByCommunity());
-  // A browser only stacks a hidden tab behind, where the keyboard would still reach it.
-  const behind = { inert: !useIsFocused() };
   return (
-    <View style={styles.fill} {...behind}>
+    <View style={styles.fill}>
       <TitleBar
         title={t(`tabs.${name}`)}
         {...picker}

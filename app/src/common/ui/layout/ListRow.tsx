@@ -48,7 +48,7 @@ export function ListRow({
   const ink = control.disabled ? 'muted' : 'text';
   return (
     <View style={styles.line}>
-      <Frame {...control} style={styles.row}>
+      <Frame {...control} style={[styles.row, cramped && styles.tight]}>
         {leading ??
           (icon && !cramped && (
             <Icon name={icon} color={danger ? 'danger' : 'muted'} />
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: size.gutter,
     paddingVertical: space.m,
   },
+  tight: { gap: space.xs },
   words: { flex: 1, gap: 2 },
   action: { flexDirection: 'row', maxWidth: '50%', paddingRight: space.s },
 });

@@ -28,7 +28,8 @@ export function NewPasswordForm({ proof, children }: Props): ReactElement {
     { errorFields: { mail_code_invalid: 'code' } },
   );
   const submit = form.submitWith(async body => {
-    await startSession(await api.call('resetPassword', { body }));
+    // This ends the session in use too, and the shared client drops an answer that outlives it.
+    await startSession(await api.withToken('').call('resetPassword', { body }));
     toast(t('password.saved'));
   });
   return (

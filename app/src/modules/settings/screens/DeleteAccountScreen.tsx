@@ -30,8 +30,9 @@ export function DeleteAccountScreen(): ReactElement {
       danger: true,
     });
     if (!agreed) return;
-    await api.call('deleteMe');
-    // The socket may have ended the session first, which keeps drafts and unsent items.
+    // The socket may end the session before the answer comes. The shared client
+    // would then drop that answer, and drafts would stay on the device.
+    await api.withToken(session.token ?? '').call('deleteMe');
     await Promise.all([session.signOut(), storage.wipe()]);
     toast(t('delete.done'));
   });
