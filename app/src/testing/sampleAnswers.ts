@@ -12,7 +12,7 @@ function sampleOf(field: SchemaFieldDescription, name = ''): unknown {
     );
   }
   if ('innerType' in field && field.innerType)
-    return [sampleOf([field.innerType].flat()[0]!)];
+    return [field.innerType].flat().map(item => sampleOf(item));
   if (!('oneOf' in field) || name === 'nextCursor') return null;
   if (field.oneOf.length > 0) return field.nullable ? null : field.oneOf[0];
   if (field.meta?.format === 'date-time') return '2026-01-05T09:00:00.000Z';
