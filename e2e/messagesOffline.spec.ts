@@ -13,6 +13,7 @@ import {
   shownTexts,
   storedTexts,
   threadPath,
+  unreadOnServer,
   untilInstalled,
   write,
 } from './support/messages';
@@ -256,4 +257,26 @@ test('a device that cannot store a message says so, and keeps the text', async (
   await expect(page.getByRole('status')).toContainText(/device/);
   await expect(composer(page)).toHaveValue('No room for this');
   await expect(page.getByRole('article')).toHaveCount(0);
+});
+
+test('what an open thread missed while offline starts at a marker, and is not all marked read', async ({
+  community,
+  open,
+}) => {
+  const ana = await community.addMember('Ana');
+  const ben = await community.addMember('Ben');
+  await say(community, ana, ben, 'Hello');
+  const page = await open(ana, threadPath(community, ben));
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  await networkOf(page).airplaneMode();
+  await say(community, ben, ana, ...numbered('Missed', 60));
+
+  await networkOf(page).restore();
+
+  await expect(
+    page.getByRole('heading', { name: /unread messages/ }),
+  ).toBeInViewport();
+  await expect(bubble(page, 'Missed 1.')).toBeInViewport();
+  await expect.poll(() => unreadOnServer(ana)).toBeLessThan(60);
+  expect(await unreadOnServer(ana)).toBeGreaterThan(30);
 });

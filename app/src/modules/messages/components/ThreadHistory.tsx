@@ -14,6 +14,7 @@ import {
   ErrorState,
   Loading,
 } from '~/common/ui';
+import { useIsOffline } from '~/services';
 import { useIsBeingRead } from '../hooks/useIsBeingRead';
 import { useMessaging } from '../hooks/useMessaging';
 import { useMissedMessages } from '../hooks/useMissedMessages';
@@ -57,7 +58,12 @@ export function ThreadHistory({
     () => (pending.length > 0 ? [...messages, ...pending] : messages),
     [messages, pending],
   );
-  const missed = useMissedMessages(conversation, messages, isBeingRead);
+  const isOffline = useIsOffline();
+  const missed = useMissedMessages(
+    conversation,
+    messages,
+    isBeingRead && !isOffline,
+  );
   const readUpTo = conversation?.readUpTo ?? null;
   const unread = useMemo(
     () => unreadAmong(messages, peer.userId, readUpTo),

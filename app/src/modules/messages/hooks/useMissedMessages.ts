@@ -11,28 +11,28 @@ interface Visit {
 }
 
 /**
- * What came while the reader was away, which the marker stands above. Reading
- * does not shrink it, and what arrives under their eyes does not add to it.
+ * What came while the reader was away or offline: the marker stands above it.
+ * Reading does not shrink it, and what arrives under their eyes does not add to it.
  */
 export function useMissedMessages(
   conversation: Conversation | null,
   messages: readonly Message[],
-  isBeingRead: boolean,
+  isPresent: boolean,
 ): Message[] {
   const { clock } = useServices();
   const [arrivedAt] = useState(() => clock.now());
   const [visit, setVisit] = useState<Visit | null>(null);
 
   let current = visit;
-  if (conversation && (!visit || (visit.isOver && isBeingRead))) {
+  if (conversation && (!visit || (visit.isOver && isPresent))) {
     const now = new Date(visit ? clock.now() : arrivedAt).toISOString();
     const { readUpTo, lastMessageAt } = conversation;
     current = {
       readUpTo,
       began: lastMessageAt && lastMessageAt > now ? lastMessageAt : now,
-      isOver: !isBeingRead,
+      isOver: !isPresent,
     };
-  } else if (visit && !visit.isOver && !isBeingRead) {
+  } else if (visit && !visit.isOver && !isPresent) {
     current = { ...visit, isOver: true };
   }
   if (current !== visit) setVisit(current);
