@@ -85,7 +85,7 @@ export async function mailLink(
     ].join('\n\n');
     const subject = t(language, `${wording}.subject`);
     await ctx.mail.enqueue(tx, [
-      { to: email, subject, text, urgent: true, expiresAt },
+      { to: email, subject, text, lane: 'link', expiresAt },
     ]);
   });
 }

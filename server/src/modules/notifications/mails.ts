@@ -51,7 +51,12 @@ export async function mailAlert(
     return recipients
       .filter(isReachableByMail)
       .filter(recipient => recipient.language === language)
-      .map(({ email }) => ({ to: email, subject, text, urgent: true }));
+      .map(({ email }) => ({
+        to: email,
+        subject,
+        text,
+        lane: 'alert' as const,
+      }));
   });
   await ctx.mail.enqueue(tx, mails);
 }

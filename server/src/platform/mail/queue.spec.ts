@@ -66,14 +66,20 @@ test('one that has expired, or whose recipient does not exist, is dropped', asyn
   ).toEqual([]);
 });
 
-test('urgent mail overtakes the rest', async () => {
+test('an alert overtakes sign-in links, which overtake the rest', async () => {
   const before = mailbox.all.length;
-  const digests = Array.from({ length: 12 }, (_, at) =>
-    letter(`digest${at}@example.org`),
+  const letters = (name, options?) =>
+    Array.from({ length: 12 }, () => letter(`${name}@example.org`, options));
+  await enqueue(
+    ...letters('digest'),
+    ...letters('link', { lane: 'link' }),
+    letter('alert@example.org', { lane: 'alert' }),
   );
-  await enqueue(...digests, letter('alert@example.org', { urgent: true }));
-  expect(mailbox.all[before]?.to).toBe('alert@example.org');
-  expect(mailbox.all).toHaveLength(before + 13);
+  expect(mailbox.all.slice(before).map(mail => mail.to.split('@')[0])).toEqual([
+    'alert',
+    ...Array(12).fill('link'),
+    ...Array(12).fill('digest'),
+  ]);
 });
 
 test('typed text adds no header and no recipient', async () => {

@@ -1,6 +1,5 @@
 import type { Selectable } from 'kysely';
 import { type Clock, DAY, MINUTE, SECOND } from '../clock';
-import { type Flag, flag } from '../database/columns';
 import type { Db, Tx } from '../database/database';
 import { insertRows } from '../database/rows';
 import type { Tables } from '../database/tables';
@@ -15,9 +14,13 @@ import {
   SMTP_CONNECTIONS,
 } from './transport';
 
+// Anyone may ask for sign-in links, so a flood of them must not delay an alert.
+const LANES = ['alert', 'link', 'ordinary'] as const;
+type Lane = (typeof LANES)[number];
+
 export interface QueuedMail extends Mail {
-  /** Goes before all that is not: alerts and sign-in links. */
-  urgent?: boolean;
+  /** A lane waits until those before it are empty. */
+  lane?: Lane;
   /** Dropped if still unsent by then. Three days by default. */
   expiresAt?: number;
 }
@@ -50,11 +53,11 @@ export class MailQueue {
   async enqueue(tx: Tx, mails: QueuedMail[]): Promise<void> {
     if (!this.enabled || mails.length === 0) return;
     const now = this.clock.now();
-    const rows = mails.map(({ to, urgent, expiresAt, ...content }) => ({
+    const rows = mails.map(({ to, lane, expiresAt, ...content }) => ({
       id: newId(),
       recipient: to,
       content: JSON.stringify(content),
-      urgent: flag(urgent ?? false),
+      lane: lane ?? 'ordinary',
       attempts: 0,
       dueAt: now,
       expiresAt: expiresAt ?? now + 3 * DAY,
@@ -92,8 +95,10 @@ export class MailQueue {
     const { transport } = this;
     while (transport && this.#wokenAgain && !this.#stopped) {
       this.#wokenAgain = false;
-      let rows = await this.#claim(1);
-      if (rows.length === 0) rows = await this.#claim(0);
+      let rows: Row[] = [];
+      for (const lane of LANES) {
+        if (rows.length === 0) rows = await this.#claim(lane);
+      }
       const answered = await Promise.all(
         rows.map(row => this.#send(transport, row)),
       );
@@ -102,12 +107,12 @@ export class MailQueue {
     }
   }
 
-  async #claim(urgent: Flag): Promise<Row[]> {
+  async #claim(lane: Lane): Promise<Row[]> {
     const now = this.clock.now();
     const due = this.db
       .selectFrom('mailQueue')
       .select('id')
-      .where('urgent', '=', urgent)
+      .where('lane', '=', lane)
       .where('dueAt', '<=', now)
       .orderBy('dueAt')
       .limit(SMTP_CONNECTIONS)

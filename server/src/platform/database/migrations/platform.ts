@@ -12,7 +12,7 @@ export const createPlatform: Migration = async ({ schema }) => {
     .addColumn('id', 'text', primary)
     .addColumn('recipient', 'text', required)
     .addColumn('content', 'text', required)
-    .addColumn('urgent', 'integer', required)
+    .addColumn('lane', 'text', required)
     .addColumn('attempts', 'integer', required)
     .addColumn('dueAt', 'integer', required)
     .addColumn('expiresAt', 'integer', required)
@@ -20,7 +20,7 @@ export const createPlatform: Migration = async ({ schema }) => {
   await schema
     .createIndex('mailQueueByTurn')
     .on('mailQueue')
-    .columns(['urgent', 'dueAt'])
+    .columns(['lane', 'dueAt'])
     .execute();
 
   await schema

@@ -1,5 +1,3 @@
-import type { Flag } from '../columns';
-
 export interface PlatformTables {
   migrations: { name: string };
   jobs: { name: string; dueAt: number };
@@ -8,7 +6,7 @@ export interface PlatformTables {
     recipient: string;
     /** The rest of the mail, as JSON. */
     content: string;
-    urgent: Flag;
+    lane: string;
     attempts: number;
     dueAt: number;
     expiresAt: number;
