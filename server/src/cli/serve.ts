@@ -7,6 +7,7 @@ import { HostError, reasonOf } from '../platform/host-error';
 import { newId } from '../platform/ids';
 import type { ContextOptions } from '../platform/open';
 import { scratchFolder } from '../platform/store/scratch';
+import { favourEventLoop } from '../platform/threads';
 import { type RunningServer, startServer } from '../server';
 import { type ListenOptions, settingsFor } from './options';
 
@@ -27,6 +28,7 @@ export async function runServer(
   });
   // A log on a full disk must not take the server down with it.
   process.stderr.on('error', () => {});
+  favourEventLoop();
   const signals = ['SIGTERM', 'SIGINT'];
   const stop = (): void => {
     for (const signal of signals) process.off(signal, stop);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
+import { favourEventLoop } from '../../platform/threads';
 
 export interface Pixels {
   width: number;
@@ -57,6 +58,7 @@ export async function decodeHeic(
     stdout: true,
     stderr: true,
   });
+  favourEventLoop();
   try {
     const signal = AbortSignal.timeout(60_000);
     const [pixels] = await once(worker, 'message', { signal });
