@@ -1,6 +1,7 @@
 import { openAsBlob } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
 import { AwsV4Signer } from 'aws4fetch';
 import type { S3Settings } from '../settings';
 import type { FileStore } from './store';
@@ -44,7 +45,7 @@ export function s3Store({ url, ...credentials }: S3Settings): FileStore {
     },
     async open(key) {
       const { ok, body } = await call('GET', key);
-      if (ok && body) return Readable.fromWeb(body);
+      if (ok && body) return Readable.fromWeb(body as ReadableStream);
       await body?.cancel();
       return null;
     },
