@@ -77,8 +77,9 @@ export async function accessAsEditor(
 
 export async function reviewersOf(
   db: Db,
-  { communityId, authorId }: ReportRow,
+  communityId: string,
+  authorId: string | null,
 ): Promise<string[]> {
-  const referents = communityId ? await referentIds(db, communityId) : [];
+  const referents = await referentIds(db, communityId);
   return referents.filter(id => id !== authorId);
 }

@@ -68,7 +68,7 @@ export async function announceReport(
 ): Promise<void> {
   const { communityId } = report;
   if (!communityId) return;
-  const reviewers = await reviewersOf(tx, report);
+  const reviewers = await reviewersOf(tx, communityId, report.authorId);
   tx.afterCommit(() =>
     ctx.bus.publish(reviewers, {
       type: 'changed',

@@ -141,6 +141,28 @@ it('a block cannot be passed by editing an old reply', async () => {
   ).toBe('person_unavailable');
 });
 
+it('the replies of a deleted request cannot be edited', async () => {
+  const { params, referent } = await server.createCommunity();
+  const request = await referent.call('createHelp', {
+    params,
+    body: withId({ type: 'service', title: 'A drill?' }),
+  });
+  const requestId = request.id;
+  const reply = await referent.call('createReply', {
+    params: { requestId },
+    body: withId({ body: 'Yes' }),
+  });
+  await referent.call('deleteHelp', { params: { requestId } });
+  expect(
+    (
+      await referent.refusal('editReply', {
+        params: { replyId: reply.id },
+        body: { body: 'No' },
+      })
+    ).code,
+  ).toBe('request_deleted');
+});
+
 it('a call that was let in just as its account was deleted does nothing', async () => {
   const late = await server.createPerson();
   await server.ctx.db
