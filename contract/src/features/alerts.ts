@@ -39,6 +39,9 @@ export const alertRecord = out.record({
   audience: out.oneOf(alertAudiences),
   status: out.oneOf(alertStatuses),
   note: out.stringOrNull,
+  /** The description and the note for lists, with access codes masked. */
+  excerpt: out.string,
+  noteExcerpt: out.stringOrNull,
   /** When it was written, if it reached the server over 5 minutes later. */
   raisedAt: out.timeOrNull,
   createdAt: out.time,

@@ -79,6 +79,36 @@ describe('raising an alert', () => {
     expect(await received(anas, 'push')).toEqual([]);
   });
 
+  it('masks access codes in the excerpts that lists show', async () => {
+    const { home, ana, ben, rita, alert } = await building();
+    await rita.call('createInfo', {
+      params: home.params,
+      body: {
+        clientId: randomUUID(),
+        section: 'codes',
+        title: 'Cellar',
+        body: '4521B',
+      },
+    });
+    const { id } = await ana.call(
+      'raiseAlert',
+      alert({ description: 'Behind door 4521b' }),
+    );
+    const changed = await rita.call('updateAlert', {
+      params: { alertId: id },
+      body: { status: 'acknowledged', note: 'The plumber has 4521B' },
+    });
+
+    const { items } = await ben.call('listAlerts', { params: home.params });
+    expect(items).toEqual([changed]);
+    expect(changed).toMatchObject({
+      description: 'Behind door 4521b',
+      note: 'The plumber has 4521B',
+      excerpt: 'Behind door ••••',
+      noteExcerpt: 'The plumber has ••••',
+    });
+  });
+
   it('mails its audience at once, without what was typed', async () => {
     const { ana, ben, rita, alert } = await building();
     await ana.call(

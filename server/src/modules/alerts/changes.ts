@@ -36,7 +36,7 @@ export function updateAlert(
     const { status, note = alert.note } = change;
     if (!canMoveAlert(alert.status, status)) throw new Refusal('alert_status');
     if (status === alert.status && note === alert.note)
-      return presentAlert(tx, alert);
+      return presentAlert(ctx, tx, alert);
 
     const saved = await saveChange(ctx, tx, alert, {
       status,
@@ -68,7 +68,7 @@ export function attachAlertPhoto(
   return ctx.transaction(async tx => {
     const { alert } = await accessAlert(tx, userId, alertId);
     if (alert.authorId !== userId) throw new Refusal('author_only');
-    if (alert.photoUrl === photoUrl) return presentAlert(tx, alert);
+    if (alert.photoUrl === photoUrl) return presentAlert(ctx, tx, alert);
     await attachFile(ctx, tx, { type: 'alert', id: alertId }, photoUrl, {
       ownerId: userId,
     });

@@ -1,18 +1,21 @@
 import type { Alert, Page, RouteQuery } from '@doorstep/contract';
+import type { Context } from '../../platform/context';
 import { flag } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/database';
 import { mapPage, readPage } from '../../platform/paging';
 import { loadPeople, loadPerson } from '../accounts';
 import { accessCommunity } from '../communities';
+import { accessCodeMask } from '../notifications';
 import { type AlertRow, seenByMember } from './access';
-import { toAlert } from './records';
+import { toAlert, toWholeAlert } from './records';
 
 export async function listAlerts(
-  db: Db,
+  ctx: Context,
   userId: string,
   communityId: string,
   { status, ...paging }: RouteQuery<'listAlerts'>,
 ): Promise<Page<Alert>> {
+  const { db } = ctx;
   const { isReferent } = await accessCommunity(db, userId, communityId);
   const alerts = db
     .selectFrom('alerts')
@@ -30,7 +33,8 @@ export async function listAlerts(
     db,
     page.items.map(row => row.authorId),
   );
-  return mapPage(page, row => toAlert(row, personOf(row.authorId)));
+  const mask = await accessCodeMask(ctx, db, communityId);
+  return mapPage(page, row => toAlert(row, personOf(row.authorId), mask));
 }
 
 export function findByClientId(
@@ -66,7 +70,7 @@ export async function countRaisedAfter(
 export async function alertsRaisedBy(
   db: Db,
   authorId: string,
-): Promise<Omit<Alert, 'note'>[]> {
+): Promise<Omit<Alert, 'note' | 'excerpt' | 'noteExcerpt'>[]> {
   const author = await loadPerson(db, authorId);
   const rows = await db
     .selectFrom('alerts')
@@ -75,7 +79,7 @@ export async function alertsRaisedBy(
     .orderBy('createdAt')
     .execute();
   return rows.map(row => {
-    const { note, ...own } = toAlert(row, author);
+    const { note, ...own } = toWholeAlert(row, author);
     return own;
   });
 }

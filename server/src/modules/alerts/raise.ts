@@ -21,7 +21,8 @@ export function raiseAlert(
     // This locks the author's membership, so their alerts are counted one at a time.
     const { community } = await accessCommunity(tx, authorId, communityId);
     const stored = await findByClientId(tx, authorId, clientId);
-    if (stored?.communityId === communityId) return presentAlert(tx, stored);
+    if (stored?.communityId === communityId)
+      return presentAlert(ctx, tx, stored);
 
     if (audience === 'referent' && community.referentCount === 0)
       throw new Refusal('no_referent');

@@ -3,9 +3,13 @@ import { iso } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Db, Tx } from '../../platform/database/database';
 import { loadPerson } from '../accounts';
+import { accessCodeMask, type CodeMask } from '../notifications';
 import { type AlertRow, readersOf } from './access';
 
-export function toAlert(row: AlertRow, author: Person): Alert {
+export function toWholeAlert(
+  row: AlertRow,
+  author: Person,
+): Omit<Alert, 'excerpt' | 'noteExcerpt'> {
   return {
     id: row.id,
     clientId: row.clientId,
@@ -24,8 +28,24 @@ export function toAlert(row: AlertRow, author: Person): Alert {
   };
 }
 
-export async function presentAlert(db: Db, row: AlertRow): Promise<Alert> {
-  return toAlert(row, await loadPerson(db, row.authorId));
+export function toAlert(row: AlertRow, author: Person, mask: CodeMask): Alert {
+  return {
+    ...toWholeAlert(row, author),
+    excerpt: mask.preview(row.description),
+    noteExcerpt: row.note && mask.preview(row.note),
+  };
+}
+
+export async function presentAlert(
+  ctx: Context,
+  db: Db,
+  row: AlertRow,
+): Promise<Alert> {
+  return toAlert(
+    row,
+    await loadPerson(db, row.authorId),
+    await accessCodeMask(ctx, db, row.communityId),
+  );
 }
 
 /** Once the transaction commits, sends the alert to everyone who may see it. */
@@ -34,7 +54,7 @@ export async function announceAlert(
   tx: Tx,
   row: AlertRow,
 ): Promise<Alert> {
-  const alert = await presentAlert(tx, row);
+  const alert = await presentAlert(ctx, tx, row);
   const readers = await readersOf(tx, row);
   tx.afterCommit(() => ctx.bus.publish(readers, { type: 'alert', alert }));
   return alert;

@@ -7,12 +7,12 @@ import { presentAlert } from './records';
 
 export const alertHandlers: RouteHandlers = {
   listAlerts: (ctx, { userId, params, query }) =>
-    listAlerts(ctx.db, userId, params.communityId, query),
+    listAlerts(ctx, userId, params.communityId, query),
   raiseAlert: (ctx, { userId, params, body }) =>
     raiseAlert(ctx, userId, params.communityId, body),
-  async getAlert({ db }, { userId, params }) {
-    const { alert } = await accessAlert(db, userId, params.alertId);
-    return presentAlert(db, alert);
+  async getAlert(ctx, { userId, params }) {
+    const { alert } = await accessAlert(ctx.db, userId, params.alertId);
+    return presentAlert(ctx, ctx.db, alert);
   },
   updateAlert: (ctx, { userId, params, body }) =>
     updateAlert(ctx, userId, params.alertId, body),

@@ -18,9 +18,7 @@ export function AlertCard({ alert }: { alert: Alert }): ReactElement {
         onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
         style={styles.card}>
         <AlertSummary alert={alert} />
-        {alert.description ? (
-          <Text numberOfLines={4}>{alert.description}</Text>
-        ) : null}
+        {alert.excerpt ? <Text numberOfLines={4}>{alert.excerpt}</Text> : null}
         {alert.photoUrl ? (
           <Photo
             inert
@@ -29,7 +27,9 @@ export function AlertCard({ alert }: { alert: Alert }): ReactElement {
             style={styles.photo}
           />
         ) : null}
-        {alert.note ? <ReferentNote note={alert.note} lines={3} /> : null}
+        {alert.noteExcerpt ? (
+          <ReferentNote note={alert.noteExcerpt} lines={3} />
+        ) : null}
       </Tappable>
       <UnsentParts alertId={alert.id} />
       <Divider band />
