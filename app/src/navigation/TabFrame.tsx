@@ -6,6 +6,7 @@ import type { TabParams } from '~/common/routes';
 import { CrashBoundary, IconButton, TitleBar } from '~/common/ui';
 import { useCommunityPicker } from '~/modules/communities';
 import { useUnreadByCommunity } from '~/modules/messages';
+import { AdminButton } from '~/modules/moderation';
 import { useActiveCommunity } from '~/services';
 import { LinkParams } from './LinkParams';
 
@@ -27,13 +28,7 @@ export function TabFrame({
         {...picker}
         actions={
           <>
-            {membership.role === 'referent' && (
-              <IconButton
-                icon="admin-panel-settings"
-                label={t('admin')}
-                onPress={() => navigation.navigate('Admin')}
-              />
-            )}
+            {membership.role === 'referent' && <AdminButton />}
             <IconButton
               icon="settings"
               label={t('settings')}

@@ -1,3 +1,4 @@
+export { AdminButton } from './components/AdminButton';
 export { AdminScreen } from './screens/AdminScreen';
 export { CodesScreen } from './screens/CodesScreen';
 export { MembersScreen } from './screens/MembersScreen';

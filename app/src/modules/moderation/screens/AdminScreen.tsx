@@ -1,23 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, ListRow, ScrollScreen, usePageItems } from '~/common/ui';
+import { Divider, ListRow, ScrollScreen } from '~/common/ui';
 import { useActiveCommunity } from '~/services';
-import { useReports } from '../hooks/useReports';
+import { useOpenReports } from '../hooks/useOpenReports';
 
 export function AdminScreen(): ReactElement {
   const { community } = useActiveCommunity();
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
-  const reports = useReports(community.id, 'open');
-  const count = usePageItems(reports).length;
-
-  function waiting(): string | null {
-    if (!reports.data) return null;
-    if (reports.hasNextPage)
-      return t('admin.manyOpenReports', { number: count });
-    return count ? t('admin.openReports', { count }) : t('admin.noOpenReports');
-  }
+  const reports = useOpenReports(community.id);
 
   return (
     <ScrollScreen title={t('admin.title')} subtitle={community.name}>
@@ -41,7 +33,7 @@ export function AdminScreen(): ReactElement {
         chevron
         icon="outlined-flag"
         title={t('reports.title')}
-        subtitle={waiting()}
+        subtitle={reports.summary}
         onPress={() => navigation.navigate('AdminReports')}
       />
       <Divider />

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Count, IconButton } from '~/common/ui';
+import { useActiveCommunity } from '~/services';
+import { useOpenReports } from '../hooks/useOpenReports';
+
+/** Reports notify nobody, so the way in to Admin counts those that wait. */
+export function AdminButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { count, summary } = useOpenReports(useActiveCommunity().community.id);
+  return (
+    <View>
+      <IconButton
+        icon="admin-panel-settings"
+        label={count > 0 ? `${t('admin')}, ${summary}` : t('admin')}
+        onPress={() => navigation.navigate('Admin')}
+      />
+      <View aria-hidden style={styles.corner}>
+        <Count value={count} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: 0, end: 0, pointerEvents: 'none' },
+});
