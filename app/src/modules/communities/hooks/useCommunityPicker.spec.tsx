@@ -27,3 +27,23 @@ test('counts what is unread elsewhere, and switches there', async () => {
     }),
   ).toBeOnTheScreen();
 });
+
+test('lists communities by name, whatever the order they were joined in', async () => {
+  const memberships = [
+    'Villa Rose',
+    '12 rue Haute',
+    'Émeraude',
+    '2 rue Haute',
+  ].map(name => aResidence({ community: { id: name, name } }));
+  await renderWithServices(<Header />, { memberships });
+  await userEvent.press(screen.getByRole('button', { name: /^Switch/ }));
+  const names = screen
+    .getAllByRole('button', { name: /^(\d|Émeraude|Villa Rose, current)/ })
+    .map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
+  expect(names).toEqual([
+    '2 rue Haute',
+    '12 rue Haute',
+    'Émeraude',
+    'Villa Rose, current',
+  ]);
+});

@@ -13,7 +13,7 @@ interface Picker {
 
 /** The parts of a title bar that name the active community and switch to another. */
 export function useCommunityPicker(unread: Record<string, number>): Picker {
-  const { t } = useTranslation('communities');
+  const { t, i18n } = useTranslation('communities');
   const { session } = useServices();
   const { showMenu } = useSheets();
   const navigation = useNavigation();
@@ -26,8 +26,11 @@ export function useCommunityPicker(unread: Record<string, number>): Picker {
   );
 
   function open(): void {
-    const choices = memberships.map(
-      ({ community: { id, name, type, city } }) => {
+    const { compare } = new Intl.Collator(i18n.language, { numeric: true });
+    const choices = memberships
+      .map(({ community }) => community)
+      .sort((a, b) => compare(a.name, b.name))
+      .map(({ id, name, type, city }) => {
         const count = unread[id] ?? 0;
         return {
           label: name,
@@ -48,8 +51,7 @@ export function useCommunityPicker(unread: Record<string, number>): Picker {
           ),
           onPress: () => session.selectCommunity(id),
         };
-      },
-    );
+      });
     showMenu({
       title: t('picker.title'),
       actions: [

@@ -19,7 +19,9 @@ export function NewsFormScreen({
   const { community } = useActiveCommunity();
   const itemId = route.params?.itemId;
   return (
-    <ScrollScreen title={t(itemId ? 'form.edit' : 'post')}>
+    <ScrollScreen
+      title={t(itemId ? 'form.edit' : 'post')}
+      subtitle={community.name}>
       {itemId ? (
         <LatestVersion communityId={community.id} itemId={itemId} />
       ) : (

@@ -29,7 +29,7 @@ export function InfoFormScreen({
     'rules';
 
   return (
-    <ScrollScreen title={t(`sections.${section}`)}>
+    <ScrollScreen title={t(`sections.${section}`)} subtitle={community.name}>
       {entryId && !entry ? (
         <QueryView query={query}>{() => <EntryGone />}</QueryView>
       ) : (
