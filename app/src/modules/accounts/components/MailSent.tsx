@@ -6,12 +6,15 @@ import { useAttempt } from '~/common/useAttempt';
 
 interface Props {
   address: string;
+  /** For a form whose other fields the link would leave behind. */
+  codeOnly?: boolean;
   onResend: () => Promise<unknown>;
   onChangeAddress?: () => void;
 }
 
 export function MailSent({
   address,
+  codeOnly,
   onResend,
   onChangeAddress,
 }: Props): ReactElement {
@@ -25,7 +28,7 @@ export function MailSent({
       announced
       icon="mail-outline"
       title={t('mail.title')}
-      message={t('mail.message', {
+      message={t(codeOnly ? 'mail.codeOnly' : 'mail.message', {
         address,
         minutes: limits.linkLifeMs / 60_000,
       })}>

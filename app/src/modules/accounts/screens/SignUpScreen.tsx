@@ -82,7 +82,7 @@ export function SignUpScreen({
       />
       {awaitingCode && (
         <>
-          <MailSent address={address} onResend={sendCode} />
+          <MailSent codeOnly address={address} onResend={sendCode} />
           <MailedCodeField form={form} name="code" onSubmitEditing={submit} />
         </>
       )}
