@@ -243,7 +243,7 @@ describe('mail', () => {
     expect(
       [ana, ben, opener, quiet, blocker, newcomer].flatMap(subjects),
     ).toEqual([]);
-    expect(subjects(french)).toEqual(['Une demande d’aide à Les Tilleuls']);
+    expect(subjects(french)).toEqual(['Une demande d’aide – Les Tilleuls']);
   });
 
   it('sends the author, once, the replies still unread after 10 minutes', async () => {

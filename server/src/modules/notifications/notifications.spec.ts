@@ -75,7 +75,7 @@ it('pushes once to each, in their language, by their toggle', async () => {
     ),
   ).toEqual([
     ['News from Les Tilleuls'],
-    ['Actualité de Les Tilleuls'],
+    ['Actualité – Les Tilleuls'],
     [],
     [],
     [],
