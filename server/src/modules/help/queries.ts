@@ -17,8 +17,9 @@ import {
   type PageQuery,
   readPage,
 } from '../../platform/paging';
-import { loadPeople } from '../accounts';
-import { presentPreviews, requestColumns, toReply } from './records';
+import { loadPeople, toPerson } from '../accounts';
+import { accessCodeMask } from '../notifications';
+import { requestColumns, toPreview, toReply } from './records';
 import { matchingWords } from './search/matching';
 
 /** Newest first. A null argument filters nothing. */
@@ -46,7 +47,41 @@ function selectRequests(
   return requests.orderBy('createdAt', 'desc').limit(limit);
 }
 
-const readRequests = compiledOnce(selectRequests);
+/** In the same statement: on PostgreSQL, round trips are most of a page's cost. */
+function withAuthors(db: Db, requests: ReturnType<typeof selectRequests>) {
+  return db
+    .selectFrom(requests.as('page'))
+    .innerJoin('users', 'users.id', 'page.authorId')
+    .selectAll('page')
+    .select(['displayName', 'deletedAt', 'users.photoUrl as authorPhotoUrl'])
+    .orderBy('page.createdAt', 'desc');
+}
+
+const readRequests = compiledOnce(
+  (...selection: Parameters<typeof selectRequests>) =>
+    withAuthors(selection[0], selectRequests(...selection)),
+);
+
+async function present(
+  ctx: Context,
+  communityId: string,
+  rows: Awaited<ReturnType<typeof readRequests>>,
+): Promise<HelpRequest[]> {
+  const mask = await accessCodeMask(ctx, ctx.db, communityId);
+  return rows.map(row => {
+    const {
+      authorId: id,
+      displayName,
+      authorPhotoUrl: photoUrl,
+      deletedAt,
+    } = row;
+    return toPreview(
+      row,
+      toPerson({ id, displayName, photoUrl, deletedAt }),
+      mask,
+    );
+  });
+}
 
 export async function listRequests(
   ctx: Context,
@@ -73,12 +108,15 @@ export async function listRequests(
     limit + 1,
   ];
   const rows = q
-    ? await selectRequests(...selection)
-        .where(await matchingWords(ctx.db, communityId, q))
-        .execute()
+    ? await withAuthors(
+        ctx.db,
+        selectRequests(...selection).where(
+          await matchingWords(ctx.db, communityId, q),
+        ),
+      ).execute()
     : await readRequests(...selection);
   return {
-    items: await presentPreviews(ctx, communityId, rows.slice(0, limit)),
+    items: await present(ctx, communityId, rows.slice(0, limit)),
     nextCursor:
       rows.length > limit ? encodeCursor([rows[limit - 1]?.createdAt]) : null,
   };
@@ -107,7 +145,7 @@ export async function listOpenRequests(
   const past = rows.filter(
     row => row.createdAt !== before?.createdAt || row.id < before.id,
   );
-  return presentPreviews(ctx, communityId, past.slice(0, limit));
+  return present(ctx, communityId, past.slice(0, limit));
 }
 
 export async function listReplies(

@@ -9,7 +9,7 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { loadPeople, loadPerson } from '../accounts';
-import { accessCodeMask } from '../notifications';
+import { accessCodeMask, type CodeMask } from '../notifications';
 
 /** All but `words`, which is long and serves search alone. */
 export const requestColumns = [
@@ -70,7 +70,18 @@ export function toReply(row: ReplyRow, author: Person): HelpReply {
   };
 }
 
-/** One community's requests as lists and frames show them, with its access codes masked. */
+/** A request as lists and frames show it, with its community's access codes masked. */
+export function toPreview(
+  row: RequestRow,
+  author: Person,
+  mask: CodeMask,
+): HelpRequest {
+  const request = toRequest(row, author);
+  request.title = mask.hide(row.title);
+  request.body = row.body && mask.hide(row.body);
+  return request;
+}
+
 export async function presentPreviews(
   ctx: Context,
   communityId: string,
@@ -84,11 +95,7 @@ export async function presentPreviews(
     ),
     accessCodeMask(ctx, ctx.db, communityId),
   ]);
-  return rows.map(row => ({
-    ...toRequest(row, personOf(row.authorId)),
-    title: mask.hide(row.title),
-    body: row.body && mask.hide(row.body),
-  }));
+  return rows.map(row => toPreview(row, personOf(row.authorId), mask));
 }
 
 export async function presentDetail(
