@@ -1,7 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const [reactNativePackages, ...neverTransformed] = transformIgnorePatterns;
-const alsoTransformed = '@sentry|@shopify/flash-list|unicode-segmenter|uuid';
+const alsoTransformed =
+  '@sentry|@shopify/flash-list|any-ascii|unicode-segmenter|uuid';
 
 const project = platform => ({
   preset: `jest-expo/${platform}`,
@@ -18,7 +19,10 @@ const project = platform => ({
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/src/testing/setup/hermes.ts',
   ],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/setup/nativeModules.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/src/testing/setup/nativeModules.ts',
+    '<rootDir>/src/testing/setup/patience.ts',
+  ],
 });
 
 module.exports = {

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { expect, networkOf, test, type TestCommunity } from './support';
+import {
+  expect,
+  makePhoto,
+  networkOf,
+  test,
+  type TestCommunity,
+} from './support';
 import { seedMembers } from './support/bulk';
 import {
   composer,
@@ -165,4 +171,17 @@ test('a directory of 10,000 pages as it scrolls, and finds its last member', asy
   await search(page).fill('09999');
 
   await expect(page.getByText('Resident 09999')).toBeInViewport();
+});
+
+test('you can remove your photo', async ({ community, open }) => {
+  const ana = await community.addMember('Ana');
+  const { url } = await ana.upload(await makePhoto());
+  await ana.call('updateMe', { body: { photoUrl: url } });
+  const page = await open(ana, '/directory');
+
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('button', { name: 'Remove photo' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect.poll(async () => (await ana.call('getMe')).photoUrl).toBeNull();
 });

@@ -48,7 +48,9 @@ test('the filter and what is typed go to the server', async () => {
   await screen.findByText('Hélène');
 
   fireEvent.press(screen.getByRole('radio', { name: 'Referents' }));
-  await waitFor(() => expect(screen.queryByText('Hélène')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Hélène')).not.toBeOnTheScreen(),
+  );
   fireEvent.changeText(screen.getByRole('searchbox'), ' zo ');
 
   expect(await screen.findByText('No neighbour found.')).toBeOnTheScreen();
@@ -65,7 +67,7 @@ test('offline, what was loaded is searched on the device', async () => {
 
   fireEvent.changeText(screen.getByRole('searchbox'), 'helene plumb');
 
-  await waitFor(() => expect(screen.queryByText('Rita')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Rita')).not.toBeOnTheScreen());
   expect(await screen.findByText('Hélène')).toBeOnTheScreen();
 });
 
@@ -81,7 +83,9 @@ test('someone who hides leaves the list at once', async () => {
     socket.emit({ type: 'changed', topic: 'directory', communityId: 'lilas' }),
   );
 
-  await waitFor(() => expect(screen.queryByText('Hélène')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Hélène')).not.toBeOnTheScreen(),
+  );
 });
 
 test('a hidden member is told why they are not listed', async () => {
