@@ -1,4 +1,4 @@
-import type { HelpDetail } from '@doorstep/contract';
+import { type HelpDetail, limits } from '@doorstep/contract';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/database/database';
 import type { RouteHandlers } from '../../platform/http/handlers';
@@ -6,6 +6,7 @@ import { accessCommunity } from '../communities';
 import { accessRequest } from './access';
 import { announceMark } from './changes';
 import { markRead, markSeen, readActivity, setMuted } from './marks';
+import { shareFrontPage } from './frontPage';
 import { listReplies, listRequests } from './queries';
 import {
   presentDetail,
@@ -34,7 +35,13 @@ async function answerWith(
 export const routes: RouteHandlers = {
   async listHelp(ctx, { userId, params: { communityId }, query }) {
     await accessCommunity(ctx.db, userId, communityId);
-    return listRequests(ctx, userId, communityId, query);
+    const read = () => listRequests(ctx, userId, communityId, query);
+    const { status = 'open', limit = limits.pageSize, ...others } = query;
+    const isFrontPage =
+      status === 'open' &&
+      limit === limits.pageSize &&
+      Object.values(others).every(value => value == null);
+    return isFrontPage ? shareFrontPage(ctx, communityId, read) : read();
   },
   async listSimilarHelp(ctx, { userId, params: { communityId }, query }) {
     await accessCommunity(ctx.db, userId, communityId);
