@@ -1,21 +1,18 @@
 // The services that need neither React Native nor a browser, so Node can run them.
 export type { Api } from './api/Api';
-export { ApiError, type ApiErrorCode } from './api/ApiError';
+export { ApiError } from './api/ApiError';
 export { CacheWriter } from './cache/CacheWriter';
 export { refreshQueries } from './cache/queryClient';
 export { communityKey, unsaved } from './cache/queryKeys';
 export { createServices, type AppServices } from './createServices';
 export type { Device, LocalFile, Shelf } from './device/types';
-export type { Delivery, OutboxItem, Outcome, Reason } from './outbox/types';
-export type { PushGateway } from './push/PushGateway';
-export type { SessionState } from './session/Session';
+export type { Delivery, OutboxItem } from './outbox/types';
 export {
   defineOutboxKind,
   type OutboxKind,
   type Services,
   type SyncModule,
 } from './types';
-export { Chore } from './util/Chore';
 export { Observable, type Cancel, type Watchable } from './util/Observable';
 export { derive, sameOrNext } from './util/derive';
 export { Turns } from './util/Turns';

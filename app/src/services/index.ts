@@ -1,9 +1,8 @@
 export * from './core';
 export { reportCrash, startCrashReports } from './crashes/crashReports';
 export { createDevice } from './device/createDevice';
-export type { FileSource } from './files/filePath';
 export { pickDocument } from './files/pickDocument';
-export { pickPhoto, type Picked } from './files/pickPhoto';
+export { pickPhoto } from './files/pickPhoto';
 export { useFileSource } from './files/useFileSource';
 export { useDraft } from './hooks/useDraft';
 export { useIsInForeground } from './hooks/useIsInForeground';

@@ -1,4 +1,4 @@
-export { palettes, type ColorName, type Colors } from './colors';
+export { palettes, type ColorName } from './colors';
 export { defineStyles, useColors, useScheme } from './theme';
 export { radius, size, space } from './tokens';
 export {

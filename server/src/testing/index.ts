@@ -1,8 +1,8 @@
 export { DAY, HOUR, MINUTE, SECOND } from '../platform/clock';
 export { TestChat } from './chat';
-export { CallFailure, type Refused, TestClient, uploadForm } from './client';
+export { CallFailure, TestClient, uploadForm } from './client';
 export { createTestDatabase, postgresUrl } from './database';
-export { type CaughtMail, Mailbox } from './mailbox';
+export { Mailbox } from './mailbox';
 export { makePdf, makePhoto, type TestCommunity, TestPerson } from './makers';
 export { startTestServer, TestServer, type TestServerOptions } from './server';
 export { TestSocket } from './socket';

@@ -4,7 +4,6 @@ import { eraseUser, exportUser, profileChanged } from './person';
 import { routes } from './routes';
 
 export {
-  type Access,
   accessAsReferent,
   accessCommunity,
   type CommunityRow,
@@ -26,16 +25,12 @@ export {
 export { appointReferent } from './members';
 export { cityKey, neighbourhoodKey } from './places';
 export {
-  activeCommunityIds,
   activeMemberIds,
   announceChange,
   findCommunity,
   findMembership,
   referentIds,
 } from './queries';
-export { toCommunity } from './records';
-export { matchesMemberSearch } from './search';
-
 export const communitiesModule: Module = {
   routes,
   records: {

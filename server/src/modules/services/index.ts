@@ -3,12 +3,7 @@ import { accessCommunity } from '../communities';
 import { listServices } from './queries';
 import { addSamples } from './samples';
 
-export {
-  saveServices,
-  type ServiceEntry,
-  type ServiceRow,
-  toService,
-} from './catalogue';
+export { saveServices, type ServiceEntry, toService } from './catalogue';
 export { subjectStems } from './subject';
 
 export const servicesModule: Module = {

@@ -23,7 +23,7 @@ export type Role = (typeof roles)[number];
 export const neighbours: Role[] = ['blocked', 'member', 'hidden'];
 export const members: Role[] = [...neighbours, 'author', 'referent'];
 export const former: Role[] = ['removed', 'removedAuthor'];
-export const strangers: Role[] = ['outsider', 'foreignReferent'];
+const strangers: Role[] = ['outsider', 'foreignReferent'];
 export const accounts: Role[] = [...strangers, ...former, ...members];
 
 export function except(group: readonly Role[], ...left: Role[]): Role[] {
