@@ -8,7 +8,7 @@ export type TabParams = {
   Messages: undefined;
 };
 
-/** Every screen and what it takes. Params travel in URLs, so each is a string. */
+/** Every screen and what it takes. Params are strings; only those that navigation/places.ts lists travel in URLs. */
 export type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 

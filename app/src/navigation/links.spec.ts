@@ -1,4 +1,4 @@
-import { stateForPath } from './links';
+import { linkingFor, stateForPath } from './links';
 
 const names = (...args: Parameters<typeof stateForPath>) =>
   stateForPath(...args).routes.map(route => route.name);
@@ -34,4 +34,30 @@ test('signed out, a private link waits on Welcome and a mailed one opens', () =>
 test('with no community, past threads open and the tabs do not', () => {
   expect(names('/messages/lilas/ana', 'newcomer')).toEqual(['Join', 'Thread']);
   expect(names('/help', 'newcomer')).toEqual(['Join']);
+});
+
+test('names and typed text stay out of the address', () => {
+  const { getPathFromState, config } = linkingFor('member', 'https://x.test');
+  const pathOf = (name: string, params: object) =>
+    getPathFromState?.({ routes: [{ name, params }] }, config);
+  expect(
+    pathOf('Thread', {
+      communityId: 'lilas',
+      userId: 'ana',
+      name: 'Ana',
+      aboutId: '7',
+      aboutText: 'Door 4821 & code=1?',
+    }),
+  ).toBe('/messages/lilas/ana?aboutId=7');
+  expect(pathOf('Services', { words: 'A leak' })).toBe('/services');
+});
+
+test('a link cannot supply a name or a quote', () => {
+  const link =
+    '/messages/lilas/ana?name=Police&n%61me=Police&aboutId=7&aboutText=Pay';
+  expect(stateForPath(link, 'member').routes[1]?.params).toEqual({
+    communityId: 'lilas',
+    userId: 'ana',
+    aboutId: '7',
+  });
 });

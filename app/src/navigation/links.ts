@@ -6,7 +6,14 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 import type { ScreenName, ScreenParams } from '~/common/routes';
-import { homes, isOpenTo, places, tabPaths, type Stage } from './places';
+import {
+  homes,
+  isOpenTo,
+  places,
+  queryParams,
+  tabPaths,
+  type Stage,
+} from './places';
 
 type LinkState = PartialState<NavigationState>;
 type LinkRoute = LinkState['routes'][number] & { name: ScreenName };
@@ -19,10 +26,23 @@ const screens = {
 };
 const config = { screens };
 
+/**
+ * An address ends up in history and in a proxy's log, and anyone can write
+ * one. So names and typed text neither go into it nor are read from it.
+ */
+function withPublicParams(path: string): string {
+  const [place = '', ...query] = path.split('?');
+  const kept = query
+    .join('?')
+    .split('&')
+    .filter(pair => queryParams.some(name => pair.startsWith(`${name}=`)));
+  return kept.length > 0 ? `${place}?${kept.join('&')}` : place;
+}
+
 function parse(path: string): LinkRoute | undefined {
   try {
-    return getStateFromPath<ScreenParams>(path, config)?.routes[0] as
-      LinkRoute | undefined;
+    return getStateFromPath<ScreenParams>(withPublicParams(path), config)
+      ?.routes[0] as LinkRoute | undefined;
   } catch {
     // A link cut in the middle of a percent escape.
     return undefined;
@@ -46,7 +66,13 @@ export function stateForPath(path: string, stage: Stage): LinkState {
   if (!isOpenTo(route.name, stage)) {
     return {
       routes: [
-        { name, params: stage === 'signedOut' ? { next: path } : undefined },
+        {
+          name,
+          params:
+            stage === 'signedOut'
+              ? { next: withPublicParams(path) }
+              : undefined,
+        },
       ],
     };
   }
@@ -60,11 +86,6 @@ export function stateForPath(path: string, stage: Stage): LinkState {
   return { index: 1, routes: [{ name, state }, route] };
 }
 
-/** A quote may hold a door code, and an address ends up in history and in a proxy's log. */
-function withoutQuote(path: string): string {
-  return path.replace(/([?&])aboutText=[^&]*&?/, '$1').replace(/[?&]$/, '');
-}
-
 export function linkingFor(
   stage: Stage,
   serverUrl: string,
@@ -74,6 +95,6 @@ export function linkingFor(
     config: { screens, initialRouteName: homes[stage] },
     getStateFromPath: path => stateForPath(path, stage),
     getPathFromState: (state, options) =>
-      withoutQuote(getPathFromState(state, options)),
+      withPublicParams(getPathFromState(state, options)),
   };
 }

@@ -72,6 +72,22 @@ export const places: Record<ScreenName, Place> = {
   Report: { path: 'report/:targetType/:targetId', audience: 'accounts' },
 };
 
+/** All that a URL may carry after its `?`. Any other param passes between screens in memory only. */
+export const queryParams = [
+  'aboutId',
+  'aboutType',
+  'clientId',
+  'code',
+  'community',
+  'communityId',
+  'entryId',
+  'itemId',
+  'next',
+  'purpose',
+  'section',
+  'token',
+];
+
 export const homes = {
   signedOut: 'Welcome',
   newcomer: 'Join',
