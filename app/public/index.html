@@ -58,6 +58,7 @@
         outline: 2px solid var(--accent);
         outline-offset: -2px;
       }
+      h1[tabindex='-1'],
       [role='dialog'] [tabindex='-1'] {
         outline: none;
       }

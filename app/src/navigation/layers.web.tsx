@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useScreenFocus } from './screenFocus.web';
 
 /**
  * Otherwise the screens behind get `display: none`. Their rows then measure
@@ -13,8 +14,10 @@ export const layerOptions: NativeStackNavigationOptions = {
 
 /** Hides a screen that is not in front, from the keyboard too, and leaves it its size. */
 export function Layer({ children }: { children: ReactNode }): ReactElement {
+  const isInFront = useIsFocused();
+  const view = useScreenFocus(isInFront);
   return (
-    <View style={useIsFocused() ? styles.front : styles.behind}>
+    <View ref={view} style={isInFront ? styles.front : styles.behind}>
       {children}
     </View>
   );
