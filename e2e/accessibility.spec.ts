@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 
 import { expect, test } from './support';
 import { axeFaults, layoutFaults } from './tour/faults';
+import { keyboardFaults } from './tour/keyboardFaults';
 import { stops } from './tour/stops';
 import {
   arrive,
@@ -42,10 +43,25 @@ test('the checks find the faults that they look for', async ({ open }) => {
     'cut at the side: ',
     'out of reach: ',
   ]);
+
+  await page.evaluate(() =>
+    document.body.insertAdjacentHTML(
+      'afterbegin',
+      '<button aria-hidden="true">behind</button><button id="bare">bare</button><button tabindex="-1">skipped</button>',
+    ),
+  );
+  await page.locator('#bare').evaluate(button => {
+    button.style.outline = 'none';
+  });
+  expect((await keyboardFaults(page)).sort()).toEqual([
+    'focus not shown: bare',
+    'not reached by Tab: skipped',
+    'reached behind the screen: behind',
+  ]);
 });
 
 for (const stop of stops) {
-  test(`${stop.name} passes axe in light and dark, and fits 320 points at 200% text`, async ({
+  test(`${stop.name} passes axe in light and dark, fits 320 points at 200% text and works by Tab`, async ({
     server,
     open,
   }) => {
@@ -59,6 +75,7 @@ for (const stop of stops) {
     await page.setViewportSize({ width: 320, height: 568 });
     await settle(page);
     faults.push(...(await axeFaults(page)), ...(await layoutFaults(page)));
+    faults.push(...(await keyboardFaults(page)));
     expect([...new Set(faults)]).toEqual([]);
   });
 }

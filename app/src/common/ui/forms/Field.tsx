@@ -55,7 +55,13 @@ export function Field({
   return (
     <View style={styles.band}>
       {(focused || Boolean(error)) && (
-        <View style={[styles.marker, { backgroundColor: colors[ink] }]} />
+        <View
+          style={[
+            styles.marker,
+            focused && styles.focusedMarker,
+            { backgroundColor: colors[ink] },
+          ]}
+        />
       )}
       <View
         style={styles.labelLine}
@@ -136,6 +142,8 @@ const useStyles = defineStyles(colors => ({
     backgroundColor: colors.inset,
   },
   marker: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 3 },
+  // An error takes the colour, so the width tells the focus.
+  focusedMarker: { width: 6 },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
