@@ -59,3 +59,4 @@ export { useAnnouncement } from './states/useAnnouncement';
 export { LinkedText } from './typography/LinkedText';
 export { Text } from './typography/Text';
 export { usePersonName } from './typography/usePersonName';
+export { useFailure } from './states/useFailure';

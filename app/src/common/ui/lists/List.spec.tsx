@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { useQuery } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '~/services';
 import { renderWithServices } from '~/testing';
 import { Text } from '../typography/Text';
@@ -44,4 +45,32 @@ test('a row that crashes leaves the others', async () => {
   await show(['broken', 'Ladder']);
   expect(screen.getByText('This item cannot be shown.')).toBeOnTheScreen();
   expect(screen.getByText('Ladder')).toBeOnTheScreen();
+});
+
+test('keeps its error through a background retry, and spins for Retry', async () => {
+  const queryFn = jest
+    .fn(() => new Promise<string[]>(() => {}))
+    .mockRejectedValueOnce(ApiError.local('timeout', 'en'));
+  function Failing() {
+    const query = useQuery({ queryKey: ['failing'], queryFn });
+    return (
+      <List
+        query={query}
+        items={[]}
+        keyExtractor={String}
+        renderItem={() => null}
+        empty={null}
+        header={<Text>{query.fetchStatus}</Text>}
+      />
+    );
+  }
+  const { services } = await renderWithServices(<Failing />);
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await act(async () => void services.queryClient.refetchQueries());
+  await screen.findByText('fetching');
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });

@@ -12,11 +12,10 @@ import { CrashBoundary } from '../states/CrashBoundary';
 import { ErrorState } from '../states/ErrorState';
 import { errorCode, errorText } from '../states/errorText';
 import { Loading } from '../states/Loading';
+import { useFailure, type FailingQuery } from '../states/useFailure';
 
 /** What the list needs of useQuery's or useInfiniteQuery's result. */
-interface ListQuery {
-  data: unknown;
-  error: unknown;
+interface ListQuery extends FailingQuery {
   refetch: () => Promise<unknown>;
   isFetching: boolean;
   hasNextPage?: boolean;
@@ -69,6 +68,7 @@ export function List<Item>({
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const [pulling, setPulling] = useState(false);
+  const { error, retry } = useFailure(query);
   const loaded = query.data !== undefined;
 
   function pull(): void {
@@ -82,7 +82,7 @@ export function List<Item>({
 
   function failure(onRetry: () => void): ReactElement {
     return (
-      <Banner tone="warning" message={errorText(query.error)} announced>
+      <Banner tone="warning" message={errorText(error)} announced>
         <Button
           compact
           variant="outlined"
@@ -97,12 +97,12 @@ export function List<Item>({
 
   // Offline, the bar above already says why the rows may be old.
   const stale =
-    Boolean(query.error) &&
+    Boolean(error) &&
     (loaded || items.length > 0) &&
     !query.isFetchNextPageError &&
-    errorCode(query.error) !== 'offline';
-  const waiting = query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
+    errorCode(error) !== 'offline';
+  const waiting = error ? (
+    <ErrorState error={error} onRetry={retry} />
   ) : (
     <Loading />
   );

@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
 import { isGone } from './errorText';
 import { Loading } from './Loading';
+import { useFailure, type FailingQuery } from './useFailure';
 
 interface Props<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  query: FailingQuery & { data: Data | undefined };
   children: (data: Data) => ReactNode;
 }
 
@@ -13,9 +14,9 @@ export function QueryView<Data>({
   query,
   children,
 }: Props<Data>): ReactElement {
+  const { error, retry } = useFailure(query);
   if (query.data !== undefined && !isGone(query.error))
     return <>{children(query.data)}</>;
-  if (query.error)
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (error) return <ErrorState error={error} onRetry={retry} />;
   return <Loading />;
 }

@@ -9,6 +9,7 @@ import {
   isGone,
   Loading,
   ScrollScreen,
+  useFailure,
 } from '~/common/ui';
 import { useQuietAbout } from '~/modules/notifications';
 import { useActiveCommunity, useServices } from '~/services';
@@ -29,6 +30,7 @@ export function RequestScreen({
   const { community } = useActiveCommunity();
   const { requestId } = route.params;
   const query = useRequest(requestId);
+  const { error, retry } = useFailure(query);
   const replies = useReplies(requestId);
   const changes = useQueuedChanges();
   useQuietAbout(requestId);
@@ -41,18 +43,17 @@ export function RequestScreen({
     query.data ?? (listed && { ...listed, muted: false });
   const request = known && requestAfter(known, changes);
   const deleted =
-    request?.status === 'deleted' ||
-    errorCode(query.error) === 'request_deleted';
+    request?.status === 'deleted' || errorCode(error) === 'request_deleted';
 
-  if (request && !deleted && !isGone(query.error))
+  if (request && !deleted && !isGone(error))
     return <RequestThread key={requestId} request={request} query={replies} />;
 
   return (
     <ScrollScreen title={t('request.title')}>
       {deleted ? (
         <EmptyState icon="delete-outline" title={t('request.deleted')} />
-      ) : query.error ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : error ? (
+        <ErrorState error={error} onRetry={retry} />
       ) : (
         <Loading />
       )}
