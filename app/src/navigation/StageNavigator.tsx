@@ -31,10 +31,15 @@ interface Props {
   stage: Stage;
   /** True as the app starts, when the URL that launched it decides the first screen. */
   atLaunch: boolean;
+  onOpenPath: (path: string) => void;
 }
 
 /** The screens that one stage may open. */
-export function StageNavigator({ stage, atLaunch }: Props): ReactElement {
+export function StageNavigator({
+  stage,
+  atLaunch,
+  onOpenPath,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
   const { active } = useSession();
@@ -56,8 +61,10 @@ export function StageNavigator({ stage, atLaunch }: Props): ReactElement {
     return dismiss;
   }, [firstPath, device, dismiss]);
 
-  const open = (path: string): void =>
+  const open = (path: string): void => {
+    onOpenPath(path);
     openPath(path, { navigation, stage, communityId: active?.community.id });
+  };
 
   return (
     <NavigationContainer
