@@ -1,5 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports */
-
 // Unlike Node's, a phone's FormData takes a file by its `uri`.
 globalThis.FormData =
   require('react-native/Libraries/Network/FormData').default;
