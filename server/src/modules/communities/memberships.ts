@@ -112,6 +112,7 @@ function withDetails(row: MembershipRow, given: MemberDetails): MembershipRow {
   };
 }
 
+/** The strongest lock, the only one that waits for messages being stored. */
 async function lockMembership(
   tx: Tx,
   userId: string,
@@ -122,7 +123,7 @@ async function lockMembership(
     .selectAll()
     .where('userId', '=', userId)
     .where('communityId', '=', communityId)
-    .forNoKeyUpdate()
+    .forUpdate()
     .executeTakeFirst();
   if (!row) throw new Refusal('not_found');
   return row;

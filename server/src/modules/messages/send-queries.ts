@@ -18,7 +18,10 @@ export type Side = ThreadRow &
     resent: string | null;
   };
 
-/** Shares the memberships' locks, so that a removal is wholly before or after. */
+/**
+ * A removal waits for this lock, so it is wholly before or after. People's own
+ * writes do not: a steady flow of messages would keep them waiting for ever.
+ */
 export const lockSides = compiledOnce(
   (db, conversationIds: string[], clientIds: string[]): Compilable<Side> =>
     db
@@ -51,7 +54,7 @@ export const lockSides = compiledOnce(
       .orderBy('threads.id')
       .orderBy('threads.userId')
       .forNoKeyUpdate('threads')
-      .forShare('memberships'),
+      .forKeyShare('memberships'),
 );
 
 export function findByClientIds(

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { closeCodes } from '@doorstep/contract';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  vi,
+} from 'vitest';
 import {
   DAY,
   MINUTE,
@@ -187,6 +195,30 @@ describe('sending', () => {
     ).toHaveLength(3);
     expect(await cleo.history()).toHaveLength(30);
   });
+
+  it.runIf(postgresUrl)(
+    "holds up none of its two people's other writes",
+    async () => {
+      const input = {
+        clientId: randomUUID(),
+        conversationId: ana.id,
+        text: 'x',
+      };
+      await server.ctx.transaction(async tx => {
+        await storeMessages(server.ctx, tx, [
+          { senderId: ana.person.id, input },
+        ]);
+        const asking = ben.person.call('createHelp', {
+          params: home.params,
+          body: { clientId: randomUUID(), type: 'service', title: 'A drill?' },
+        });
+        const settled = vi.fn();
+        asking.then(settled, settled);
+        await vi.waitUntil(() => settled.mock.calls.length > 0, 15_000);
+        expect((await asking).title).toBe('A drill?');
+      });
+    },
+  );
 
   it('lets a fault in one message fail no other sender', async () => {
     const [cleo, dan] = await twoChats();
