@@ -220,6 +220,7 @@ test('offline, a request survives a restart with its photo, can be edited or dis
   await attach(page, await makePhoto());
   await press(page, 'Post');
   await expect(shown(page, waiting)).toBeVisible();
+  await expect(page).toHaveURL(/\/help$/);
   await page.reload();
   await expect(page.getByRole('img', { name: 'Photo' })).toBeVisible();
   await press(page, 'Edit');

@@ -9,6 +9,7 @@ import {
   say,
   storedTexts,
   threadPath,
+  unreadOnServer,
   write,
 } from './support/messages';
 
@@ -37,6 +38,8 @@ test('acceptance 9: a message reaches the other device within 3 seconds, and the
   await expect(
     bens.getByRole('heading', { name: /unread message/ }),
   ).toBeVisible();
+  // A thread left in the instant that it opened does not count as read.
+  await expect.poll(() => unreadOnServer(ben)).toBe(0);
   await bens.getByRole('button', { name: 'Back' }).click();
   await expect(
     bens.getByRole('tab', { name: 'Messages', exact: true }),

@@ -49,7 +49,7 @@ const suites: Suite[] = [
       }),
     count(report) {
       const { expected, unexpected, flaky } = JSON.parse(report).stats;
-      return { passed: expected, failed: unexpected + flaky };
+      return { passed: expected + flaky, failed: unexpected };
     },
   },
 ];

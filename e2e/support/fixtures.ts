@@ -95,6 +95,10 @@ export const test = base.extend<Fixtures>({
       await page.goto(path);
       return page;
     });
+    // A call that a journey's route is still holding must not fail it.
+    for (const page of contexts.flatMap(context => context.pages())) {
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+    }
     await Promise.all(contexts.map(context => context.close()));
     expect(faults).toEqual([]);
   },
