@@ -103,6 +103,11 @@ test(
         params,
         body: { userId: referent.id },
       });
+      // Until its first message, a thread exists only for whoever opened it.
+      await referent.call('openConversation', {
+        params,
+        body: { userId: person.id },
+      });
       writers.push(
         new Writer('messages', person, sendTo(id)),
         new Writer('messages', referent, sendTo(id)),

@@ -122,6 +122,10 @@ test.runIf(postgresUrl && canStartPostgres)(
         params: home.params,
         body: { userId: people[1]!.id },
       });
+      await people[1]!.call('openConversation', {
+        params: home.params,
+        body: { userId: people[0]!.id },
+      });
       chatters.push(
         ...people.map((person, at) => new Chatter(person, id, urls[at]!)),
       );
