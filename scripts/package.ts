@@ -28,7 +28,7 @@ try {
     throw new Error("The package brought the app's build tools with it.");
   }
   const env = { DOORSTEP_COMMAND: join(folder, 'node_modules/.bin/doorstep') };
-  const args = ['test', 'e2e/firstRun'];
+  const args = ['test', 'e2e/first-run'];
   const passed =
     (await installBrowser()) &&
     (await runTool('@playwright/test', args, { env }));
