@@ -65,7 +65,7 @@ function addServices({ ctx }: TestServer) {
       city: 'Paris',
     },
   ];
-  return ctx.transaction(tx => saveServices(tx, services));
+  return ctx.transaction(tx => saveServices(ctx, tx, services));
 }
 
 test('acceptance 11: after 48 hours, "Browse services" opens the services of the city', async ({

@@ -7,6 +7,7 @@ import { directorySync } from '~/modules/directory';
 import { messagesSync } from '~/modules/messages';
 import { feedSync } from '~/modules/feed';
 import { infoSync } from '~/modules/info';
+import { servicesSync } from '~/modules/services';
 import type { SyncModule } from '~/services';
 
 /** Each feature's outbox kinds, frame handlers and catch-up. */
@@ -20,4 +21,5 @@ export const syncModules: SyncModule[] = [
   messagesSync,
   infoSync,
   feedSync,
+  servicesSync,
 ];

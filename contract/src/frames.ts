@@ -38,6 +38,7 @@ export type ChangeTopic =
   | 'helpActivity'
   | 'feed'
   | 'info'
+  | 'services'
   | 'reports';
 
 export type ServerFrame =

@@ -78,6 +78,8 @@ export class FakeApi {
       (this.user = { ...this.user, pushTokens: [body.token] }),
     getReceipt: () => ({ id: null }),
     upload: () => ({ url: `${apiPrefix}/files/upload`, name: 'photo.jpg' }),
+    listRemovals: () => emptyPage,
+    countActiveAlerts: () => emptyPage,
     listConversations: () => emptyPage,
     listUnread: () => emptyPage,
     listBlocks: () => emptyPage,

@@ -17,6 +17,7 @@ export const aRequest = (overrides: Partial<HelpDetail> = {}): HelpDetail => ({
   replyCount: 0,
   helpfulReplyId: null,
   muted: false,
+  authorUnavailable: false,
   createdAt: askedAt,
   editedAt: null,
   resolvedAt: null,

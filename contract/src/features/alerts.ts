@@ -74,6 +74,16 @@ export const alertRoutes = defineRoutes({
     }),
     response: out.page(alertRecord),
   },
+  countActiveAlerts: {
+    method: 'GET',
+    path: '/active-alerts',
+    auth: 'session',
+    summary:
+      'In each of your communities that has any, how many alerts that you may see await a referent',
+    response: out.page(
+      out.record({ communityId: out.string, count: out.integer }),
+    ),
+  },
   raiseAlert: {
     method: 'POST',
     path: '/communities/:communityId/alerts',

@@ -71,6 +71,13 @@ const residenceRecord = out.record({
 });
 export type Residence = InferType<typeof residenceRecord>;
 
+const removalRecord = out.record({
+  communityId: out.string,
+  name: out.string,
+  removedAt: out.time,
+});
+export type Removal = InferType<typeof removalRecord>;
+
 export const inviteRecord = out.record({
   code: out.string,
   communityId: out.string,
@@ -164,6 +171,13 @@ export const communityRoutes = defineRoutes({
     auth: 'session',
     summary: 'The communities where you are an active member, on one page',
     response: out.page(residenceRecord),
+  },
+  listRemovals: {
+    method: 'GET',
+    path: '/removals',
+    auth: 'session',
+    summary: 'The communities that a referent removed you from, on one page',
+    response: out.page(removalRecord),
   },
   getCommunity: {
     method: 'GET',

@@ -50,6 +50,8 @@ export type HelpReply = InferType<typeof helpReplyRecord>;
 const helpDetailRecord = out.record({
   ...requestFields,
   muted: out.boolean,
+  /** A reply of yours would be refused with `person_unavailable`. */
+  authorUnavailable: out.boolean,
 });
 export type HelpDetail = InferType<typeof helpDetailRecord>;
 

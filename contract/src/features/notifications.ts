@@ -13,6 +13,7 @@ export const notificationKinds = [
   'news',
   'alert',
   'alert_status',
+  'report',
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
@@ -21,7 +22,7 @@ export const notificationRecord = out.record({
   id: out.string,
   kind: out.oneOf(notificationKinds),
   communityId: out.string,
-  /** The request, conversation, news item or alert that it is about. */
+  /** The request, conversation, news item, alert or report that it is about. */
   targetId: out.string,
   /** The place in the app that a tap opens, with its community. */
   path: out.string,

@@ -123,9 +123,45 @@ test('from nothing to a community, with the commands run beside the server', asy
   expect((await again.fetch(photoUrl)).status).toBe(200);
 });
 
+test('a second community of the same name needs a yes at a terminal, and warns a script', async () => {
+  const site = await install();
+  const again = [...create, '--name', 'LILAS ', '--city', 'lyon'];
+  const count = async () =>
+    JSON.parse((await site.run(['community', 'list', '--json'])).stdout).length;
+  async function answer(line: string) {
+    const asking = site.start(
+      again.filter(word => word !== '--json'),
+      {
+        NODE_OPTIONS:
+          '--import=data:text/javascript,process.stdin.isTTY=process.stdout.isTTY=true',
+      },
+    );
+    await asking.prints(/Create another/);
+    asking.type(line);
+    return asking.ended;
+  }
+  const { id } = JSON.parse((await site.run(create)).stdout);
+
+  expect(await answer('')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(`${id}  Lilas`),
+  });
+  expect(await count()).toBe(1);
+  expect((await answer('y')).code).toBe(0);
+  expect(await count()).toBe(2);
+
+  const { code, stdout, stderr } = await site.run(again);
+  expect(code).toBe(0);
+  expect(Object.keys(JSON.parse(stdout))).toEqual(['id', 'founderCode']);
+  expect(stderr).toMatch(/^warning: .* already has a community/);
+  expect((await site.run([...create, '--city', 'Lille'])).stderr).toBe('');
+});
+
 test('several processes that meet empty data at once migrate it once', async () => {
   const site = await install();
-  const outcomes = await Promise.all([1, 2, 3, 4].map(() => site.run(create)));
+  const outcomes = await Promise.all(
+    [1, 2, 3, 4].map(n => site.run([...create, '--name', `Lilas ${n}`])),
+  );
   expect(outcomes.map(({ stderr }) => stderr)).toEqual(['', '', '', '']);
   expect(
     JSON.parse((await site.run(['community', 'list', '--json'])).stdout),

@@ -1,8 +1,10 @@
+import { createInterface } from 'node:readline/promises';
 import { type Community, communityInput, parseInput } from '@doorstep/contract';
 import {
   appointReferent,
   createCommunity,
   findCommunity,
+  findNamesakes,
   issueFounderCode,
   listAllCommunities,
 } from '../modules/communities';
@@ -19,22 +21,51 @@ interface JsonOption {
 const FOUNDER_CODE_NOTE =
   'It works once, within 30 days, and makes whoever joins with it a referent.';
 
+function describe(community: Community): string {
+  const { id, name, neighbourhood, city, country } = community;
+  const { memberCount, referentCount } = community;
+  return `${id}  ${name} (${neighbourhood}, ${city}, ${country})  members: ${memberCount}, referents: ${referentCount}`;
+}
+
+/**
+ * Two buildings may share a name, so handing out the first one's code could
+ * give it to a stranger. A person is asked; a script goes on, and is warned.
+ */
+async function checkNamesakes(
+  namesakes: Community[],
+  { json }: JsonOption,
+): Promise<void> {
+  if (namesakes.length === 0) return;
+  const { stdin, stdout } = process;
+  console.error(
+    [
+      'warning: This neighbourhood already has a community of that name:',
+      ...namesakes.map(describe),
+      'For a new code to it, run "doorstep community founder-code ID".',
+    ].join('\n'),
+  );
+  if (json || !stdin.isTTY || !stdout.isTTY) return;
+  const terminal = createInterface({ input: stdin, output: stdout });
+  // Ctrl+C and Ctrl+D reject.
+  const answer = await terminal
+    .question('Create another all the same? [y/N] ')
+    .catch(() => '');
+  terminal.close();
+  if (!/^y(es)?$/i.test(answer.trim()))
+    throw new HostError('Nothing was created.');
+}
+
 export async function create(options: DataOptions & JsonOption): Promise<void> {
   const input = accepted(parseInput(communityInput, options));
-  const { community, founderCode } = await withContext(options, ctx =>
-    createCommunity(ctx, input),
-  );
+  const { community, founderCode } = await withContext(options, async ctx => {
+    await checkNamesakes(await findNamesakes(ctx.db, input), options);
+    return createCommunity(ctx, input);
+  });
   console.log(
     options.json
       ? JSON.stringify({ id: community.id, founderCode })
       : `Created ${community.name}\nid: ${community.id}\nfounderCode: ${founderCode}\n${FOUNDER_CODE_NOTE}`,
   );
-}
-
-function describe(community: Community): string {
-  const { id, name, neighbourhood, city, country } = community;
-  const { memberCount, referentCount } = community;
-  return `${id}  ${name} (${neighbourhood}, ${city}, ${country})  members: ${memberCount}, referents: ${referentCount}`;
 }
 
 export async function list(options: DataOptions & JsonOption): Promise<void> {

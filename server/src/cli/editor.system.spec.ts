@@ -26,7 +26,7 @@ test('an editor gets a token and imports files while the server runs', async () 
     'Row 2, column city: No community is in a city named “Lyon”.\n',
   );
 
-  await editor.call('createEditorCommunity', {
+  const { founderCode } = await editor.call('createEditorCommunity', {
     body: {
       name: 'Lilas',
       type: 'student',
@@ -36,6 +36,14 @@ test('an editor gets a token and imports files while the server runs', async () 
       timeZone: 'Europe/Paris',
     },
   });
+  const { token } = await new TestClient(url).call('signUp', {
+    body: { email: 'ana@example.org', password: 'lime trees in June' },
+  });
+  const ana = new TestClient(url, token);
+  await ana.call('redeemInvite', {
+    body: { code: founderCode, displayName: 'Ana' },
+  });
+  const openApp = await ana.connect();
   expect(await importFeed('--dry-run')).toMatchObject({
     code: 0,
     stdout: 'Would add 5 and update 0. Nothing was written.\n',
@@ -43,6 +51,8 @@ test('an editor gets a token and imports files while the server runs', async () 
   expect((await importFeed()).stdout).toBe('Added 5, updated 0.\n');
   expect((await importFeed()).stdout).toBe('Added 0, updated 5.\n');
   await site.run(['import', 'services', example('services.csv')]);
+  for (const topic of ['feed', 'services'])
+    await openApp.next('changed', frame => frame.topic === topic);
   expect((await editor.call('listEditorItems')).items).toHaveLength(5);
   expect((await editor.call('listEditorServices')).items).toHaveLength(4);
 

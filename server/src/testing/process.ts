@@ -47,6 +47,10 @@ export class Process {
     return pattern.exec(text)?.[1] ?? '';
   }
 
+  type(line: string): void {
+    this.#child.stdin?.end(`${line}\n`);
+  }
+
   get pid(): number | undefined {
     return this.#child.pid;
   }

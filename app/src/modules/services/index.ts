@@ -1,1 +1,2 @@
 export { ServicesScreen } from './screens/ServicesScreen';
+export { servicesSync } from './service/servicesSync';

@@ -535,3 +535,27 @@ describe("its author's data", () => {
     expect((await ben.fetch(url)).status).toBe(404);
   });
 });
+
+it('counts, for each community, the active alerts that a person may see', async () => {
+  const { home, ana, ben, rita, alert } = await building();
+  const counts = async person => (await person.call('countActiveAlerts')).items;
+  const only = count => [{ communityId: home.id, count }];
+  const { id: alertId } = await ana.call('raiseAlert', alert());
+  await ana.call('raiseAlert', alert({ audience: 'referent' }));
+  expect(await Promise.all([rita, ana, ben].map(counts))).toEqual(
+    [2, 2, 1].map(only),
+  );
+
+  await rita.call('updateAlert', {
+    params: { alertId },
+    body: { status: 'acknowledged' },
+  });
+  await rita.call('removeMember', {
+    params: { ...home.params, userId: ana.id },
+  });
+  expect(await Promise.all([rita, ana, ben].map(counts))).toEqual([
+    only(1),
+    [],
+    [],
+  ]);
+});

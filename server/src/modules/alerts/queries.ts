@@ -1,4 +1,5 @@
 import type { Alert, Page, RouteQuery } from '@doorstep/contract';
+import { expressionBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
 import { flag } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/database';
@@ -35,6 +36,29 @@ export async function listAlerts(
   );
   const mask = await accessCodeMask(ctx, db, communityId);
   return mapPage(page, row => toAlert(row, personOf(row.authorId), mask));
+}
+
+export function countActiveAlerts(
+  db: Db,
+  userId: string,
+): Promise<{ communityId: string; count: number }[]> {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('alerts', 'alerts.communityId', 'memberships.communityId')
+    .select('alerts.communityId')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .where('memberships.status', '=', 'active')
+    .where('resolved', '=', 0)
+    .where('alerts.status', '=', 'active')
+    .where(eb =>
+      eb.or([
+        eb('role', '=', 'referent'),
+        seenByMember(userId)(expressionBuilder()),
+      ]),
+    )
+    .groupBy('alerts.communityId')
+    .execute();
 }
 
 export function findByClientId(

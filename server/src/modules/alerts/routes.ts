@@ -1,13 +1,17 @@
 import type { RouteHandlers } from '../../platform/http/handlers';
 import { accessAlert } from './access';
 import { attachAlertPhoto, updateAlert } from './changes';
-import { listAlerts } from './queries';
+import { countActiveAlerts, listAlerts } from './queries';
 import { raiseAlert } from './raise';
 import { presentAlert } from './records';
 
 export const alertHandlers: RouteHandlers = {
   listAlerts: (ctx, { userId, params, query }) =>
     listAlerts(ctx, userId, params.communityId, query),
+  countActiveAlerts: async (ctx, { userId }) => ({
+    items: await countActiveAlerts(ctx.db, userId),
+    nextCursor: null,
+  }),
   raiseAlert: (ctx, { userId, params, body }) =>
     raiseAlert(ctx, userId, params.communityId, body),
   async getAlert(ctx, { userId, params }) {

@@ -2,8 +2,12 @@ import type {
   Community,
   CommunityInput,
   Page,
+  Removal,
   Residence,
 } from '@doorstep/contract';
+import { foldKey } from '@doorstep/contract/fold';
+import type { NotNull } from 'kysely';
+import { iso } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
@@ -104,4 +108,39 @@ export async function listResidences(
     community: toCommunity(row),
     membership: toMembership(row),
   }));
+}
+
+/** Not the communities that they chose to leave. */
+export async function listRemovals(db: Db, userId: string): Promise<Removal[]> {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('communities', 'communities.id', 'memberships.communityId')
+    .select(['communityId', 'name', 'removedAt'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'removed')
+    .where('removedBy', '!=', userId)
+    .orderBy('removedAt', 'desc')
+    .$narrowType<{ removedAt: NotNull }>()
+    .execute();
+  return rows.map(row => ({ ...row, removedAt: iso(row.removedAt) }));
+}
+
+/** Those of the same name in the same neighbourhood, whatever the case, accents or spacing. */
+export async function findNamesakes(
+  db: Db,
+  { name, country, city, neighbourhood }: CommunityInput,
+): Promise<Community[]> {
+  const rows = await db
+    .selectFrom('communities')
+    .selectAll()
+    .where(
+      'neighbourhoodKey',
+      '=',
+      neighbourhoodKey(country, city, neighbourhood),
+    )
+    .orderBy('id')
+    .execute();
+  return rows
+    .filter(row => foldKey(row.name) === foldKey(name))
+    .map(toCommunity);
 }

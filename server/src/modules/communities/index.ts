@@ -11,6 +11,7 @@ export {
 } from './access';
 export {
   createCommunity,
+  findNamesakes,
   listAllCommunities,
   updateCommunity,
 } from './communities';

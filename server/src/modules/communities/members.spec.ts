@@ -239,3 +239,23 @@ test('of two referents who remove each other at once, one stays', async () => {
   ]);
   expect(answers.map(answer => answer.status).sort()).toEqual([200, 404]);
 });
+
+test('someone removed can read where from, until they are readmitted', async () => {
+  const [home, other] = [
+    await server.createCommunity(),
+    await server.createCommunity({ name: 'Left' }),
+  ];
+  const ana = await other.addMember(await home.addMember('Ana'));
+  const params = { ...home.params, userId: ana.id };
+  await ana.call('removeMember', {
+    params: { ...other.params, userId: ana.id },
+  });
+  const { removedAt } = await home.referent.call('removeMember', { params });
+
+  expect((await ana.call('listRemovals')).items).toEqual([
+    { communityId: home.id, name: home.name, removedAt },
+  ]);
+  expect((await home.referent.call('listRemovals')).items).toEqual([]);
+  await home.referent.call('readmitMember', { params });
+  expect((await ana.call('listRemovals')).items).toEqual([]);
+});

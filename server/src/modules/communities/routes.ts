@@ -1,6 +1,6 @@
 import type { RouteHandlers } from '../../platform/http/handlers';
 import { accessAsReferent, accessCommunity } from './access';
-import { listResidences } from './communities';
+import { listRemovals, listResidences } from './communities';
 import { issueInvite, listInvites, revokeInvite } from './invites';
 import { previewInvite, redeemInvite } from './joining';
 import {
@@ -20,6 +20,11 @@ export const routes: RouteHandlers = {
 
   listCommunities: async (ctx, { userId }) => ({
     items: await listResidences(ctx.db, userId),
+    nextCursor: null,
+  }),
+
+  listRemovals: async (ctx, { userId }) => ({
+    items: await listRemovals(ctx.db, userId),
     nextCursor: null,
   }),
 

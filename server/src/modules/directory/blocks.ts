@@ -20,6 +20,20 @@ export async function blockedWith(db: Db, userId: string): Promise<string[]> {
   return rows.map(row => row.id);
 }
 
+export async function hasBlocked(
+  db: Db,
+  userId: string,
+  otherId: string,
+): Promise<boolean> {
+  const row = await db
+    .selectFrom('blocks')
+    .select('userId')
+    .where('userId', '=', userId)
+    .where('blockedId', '=', otherId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** The one who is blocked learns only that the other is unavailable. */
 export async function refuseIfBlocked(
   db: Db,

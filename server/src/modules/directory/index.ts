@@ -2,7 +2,7 @@ import type { Module } from '../../platform/module';
 import { eraseBlocks, listBlocked } from './blocks';
 import { directoryRoutes } from './routes';
 
-export { blockedWith, refuseIfBlocked } from './blocks';
+export { blockedWith, hasBlocked, refuseIfBlocked } from './blocks';
 
 export const directoryModule: Module = {
   routes: directoryRoutes,

@@ -74,7 +74,7 @@ export const routes: RouteHandlers = {
   listEditorServices: ({ db }, { query }) => listServices(db, query),
   saveEditorService: (ctx, { params, body }) =>
     saveService(ctx, chosenId(params), body),
-  hideEditorService: ({ db }, { params, body }) =>
-    hideService(db, params.id, body.hidden),
-  deleteEditorService: ({ db }, { params }) => deleteService(db, params.id),
+  hideEditorService: (ctx, { params, body }) =>
+    hideService(ctx, params.id, body.hidden),
+  deleteEditorService: (ctx, { params }) => deleteService(ctx, params.id),
 };

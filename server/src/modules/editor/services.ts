@@ -10,7 +10,7 @@ import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { mapPage, type PageQuery, readPage } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
-import { saveServices, toService } from '../services';
+import { announceServices, saveServices, toService } from '../services';
 import { type Gazetteer, loadGazetteer } from './places';
 
 export type PlacedService = Service & { country: string };
@@ -53,7 +53,9 @@ export function saveService(
   input: EditorServiceInput,
 ): Promise<EditorService> {
   return ctx.transaction(async tx => {
-    await saveServices(tx, [placeService(id, input, await loadGazetteer(tx))]);
+    await saveServices(ctx, tx, [
+      placeService(id, input, await loadGazetteer(tx)),
+    ]);
     return toEditorService(
       await tx
         .selectFrom('services')
@@ -64,25 +66,31 @@ export function saveService(
   });
 }
 
-export async function hideService(
-  db: Db,
+export function hideService(
+  ctx: Context,
   id: string,
   hidden: boolean,
 ): Promise<EditorService> {
-  const row = await db
-    .updateTable('services')
-    .set({ hidden: flag(hidden) })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-  return toEditorService(row);
+  return ctx.transaction(async tx => {
+    const rows = await tx
+      .updateTable('services')
+      .set({ hidden: flag(hidden) })
+      .where('id', '=', id)
+      .returningAll()
+      .execute();
+    await announceServices(ctx, tx, rows);
+    return toEditorService(rows[0]);
+  });
 }
 
-export async function deleteService(db: Db, id: string): Promise<void> {
-  const row = await db
-    .deleteFrom('services')
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirst();
-  if (!row) throw new Refusal('not_found');
+export function deleteService(ctx: Context, id: string): Promise<void> {
+  return ctx.transaction(async tx => {
+    const rows = await tx
+      .deleteFrom('services')
+      .where('id', '=', id)
+      .returning('cityKey')
+      .execute();
+    if (rows.length === 0) throw new Refusal('not_found');
+    await announceServices(ctx, tx, rows);
+  });
 }

@@ -9,6 +9,7 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { loadPeople, loadPerson } from '../accounts';
+import { hasBlocked } from '../directory';
 import { accessCodeMask, type CodeMask } from '../notifications';
 
 /** All but `words`, which is long and serves search alone. */
@@ -103,7 +104,7 @@ export async function presentDetail(
   readerId: string,
   row: RequestRow,
 ): Promise<HelpDetail> {
-  const [author, mark] = await Promise.all([
+  const [author, mark, authorUnavailable] = await Promise.all([
     loadPerson(db, row.authorId),
     db
       .selectFrom('helpMarks')
@@ -111,8 +112,13 @@ export async function presentDetail(
       .where('userId', '=', readerId)
       .where('requestId', '=', row.id)
       .executeTakeFirst(),
+    row.authorId !== readerId && hasBlocked(db, row.authorId, readerId),
   ]);
-  return { ...toRequest(row, author), muted: mark?.muted === 1 };
+  return {
+    ...toRequest(row, author),
+    muted: mark?.muted === 1,
+    authorUnavailable,
+  };
 }
 
 export async function presentReply(db: Db, row: ReplyRow): Promise<HelpReply> {

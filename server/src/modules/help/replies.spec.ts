@@ -119,6 +119,21 @@ describe('replying', () => {
     ).toMatchObject({ code: 'person_blocked' });
   });
 
+  it('tells the blocked person alone, beforehand, that the author is unavailable', async () => {
+    const [hers, his] = [
+      await ask(ana, home, 'Drill'),
+      await ask(ben, home, 'Saw'),
+    ];
+    const isUnavailable = async (reader, request) =>
+      (await reader.call('getHelp', at(request))).authorUnavailable;
+    await ana.call('block', { params: { userId: ben.id } });
+    expect(await isUnavailable(ben, hers)).toBe(true);
+    expect(await isUnavailable(home.referent, hers)).toBe(false);
+    expect(await isUnavailable(ana, his)).toBe(false);
+    await ana.call('unblock', { params: { userId: ben.id } });
+    expect(await isUnavailable(ben, hers)).toBe(false);
+  });
+
   it("follows the host's daily limit", async () => {
     const request = await ask(ana, home, 'Drill');
     await Promise.all(

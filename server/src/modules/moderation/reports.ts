@@ -11,6 +11,7 @@ import { describeRecord, hideRecord } from '../../platform/records';
 import { Refusal } from '../../platform/refusal';
 import { detachFiles, shareFile } from '../files';
 import type { ReportRow } from './access';
+import { notifyOfReport } from './notices';
 import { findByClientId } from './queries';
 import { announceReport, casePresenter, toReport } from './records';
 
@@ -59,6 +60,7 @@ export function fileReport(
     if (photoUrl)
       await shareFile(tx, { type: 'report', id: report.id }, photoUrl);
     await announceReport(ctx, tx, report);
+    await notifyOfReport(ctx, tx, report);
     return toReport(report);
   });
 }

@@ -7,7 +7,7 @@ import type {
 import type { CodeMask } from './mask';
 import { t } from './texts';
 
-/** Messages and alerts have no `text`: nothing typed in them can be shown. */
+/** Messages, alerts and reports have no `text`: nothing typed in them can be shown. */
 export type Subject =
   | {
       kind: 'help_request' | 'help_reply' | 'help_thanks';
@@ -17,13 +17,14 @@ export type Subject =
   | { kind: 'help_still_needed' | 'news'; text: string }
   | { kind: 'message'; actorName: string; actorId: string }
   | { kind: 'alert'; category: AlertCategory }
-  | { kind: 'alert_status'; category: AlertCategory; status: AlertStatus };
+  | { kind: 'alert_status'; category: AlertCategory; status: AlertStatus }
+  | { kind: 'report' };
 
 export type Happening = Subject & {
   /** Unique among happenings of its kind. */
   id: string;
   communityId: string;
-  /** The request, news item, conversation or alert. */
+  /** The request, news item, conversation, alert or report. */
   targetId: string;
 };
 
@@ -57,6 +58,11 @@ function wordsFor(
           : t(language, `alert_status.${subject.status}`, { category }),
       ];
     }
+    case 'report':
+      return [
+        t(language, 'report.title', { community }),
+        t(language, 'report.body'),
+      ];
     default: {
       const name = 'actorName' in subject ? subject.actorName : '';
       return [
@@ -67,6 +73,8 @@ function wordsFor(
   }
 }
 
+export const reportsPlace = '/admin/reports';
+
 export function placeOf(happening: Happening): string {
   switch (happening.kind) {
     case 'message':
@@ -76,6 +84,8 @@ export function placeOf(happening: Happening): string {
     case 'alert':
     case 'alert_status':
       return `/alerts/${happening.targetId}`;
+    case 'report':
+      return reportsPlace;
     default:
       return `/help/${happening.targetId}`;
   }

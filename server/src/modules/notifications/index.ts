@@ -7,7 +7,7 @@ import {
 } from './unsubscribe';
 
 export { accessCodeMask, forgetAccessCodes } from './access-codes';
-export { buildNotification } from './build';
+export { buildNotification, reportsPlace } from './build';
 export { type Letter, mailMembers } from './mails';
 export type { CodeMask } from './mask';
 export { type Notice, notify } from './notify';

@@ -19,6 +19,8 @@ const TOGGLES: Record<NotificationKind, Toggle | null> = {
   news: 'notifyNews',
   alert: null,
   alert_status: null,
+  // A report is a member writing to the referents.
+  report: 'notifyMessages',
 };
 
 /** False where it was recorded before. */

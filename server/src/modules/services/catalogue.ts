@@ -1,10 +1,11 @@
 import type { Service } from '@doorstep/contract';
 import { foldWords } from '@doorstep/contract/fold';
+import type { Context } from '../../platform/context';
 import { inChunks } from '../../platform/database/chunks';
 import { flag } from '../../platform/database/columns';
 import type { Tx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
-import { cityKey } from '../communities';
+import { announceChange, cityKey } from '../communities';
 
 export type ServiceRow = Tables['services'];
 export type ServiceEntry = Service & { country: string };
@@ -49,12 +50,39 @@ function toRow(entry: ServiceEntry): ServiceRow {
   };
 }
 
+/** Tells every community of these cities. */
+export async function announceServices(
+  ctx: Context,
+  tx: Tx,
+  services: Pick<ServiceRow, 'cityKey'>[],
+): Promise<void> {
+  const communities = await tx
+    .selectFrom('communities')
+    .select('id')
+    .where('cityKey', 'in', [...new Set(services.map(each => each.cityKey))])
+    .execute();
+  for (const { id } of communities) announceChange(ctx, tx, id, 'services');
+}
+
 /** Adds services, or replaces those with the same id. A hidden one stays hidden. */
 export async function saveServices(
+  ctx: Context,
   tx: Tx,
   entries: ServiceEntry[],
 ): Promise<void> {
-  for (const rows of inChunks(entries.map(toRow))) {
+  const saved = entries.map(toRow);
+  const before = await tx
+    .selectFrom('services')
+    .select('cityKey')
+    .distinct()
+    .where(
+      'id',
+      'in',
+      saved.map(row => row.id),
+    )
+    .execute();
+  await announceServices(ctx, tx, [...before, ...saved]);
+  for (const rows of inChunks(saved)) {
     await tx
       .insertInto('services')
       .values(rows)

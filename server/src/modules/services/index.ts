@@ -3,7 +3,12 @@ import { accessCommunity } from '../communities';
 import { listServices } from './queries';
 import { addSamples } from './samples';
 
-export { saveServices, type ServiceEntry, toService } from './catalogue';
+export {
+  announceServices,
+  saveServices,
+  type ServiceEntry,
+  toService,
+} from './catalogue';
 export { subjectStems } from './subject';
 
 export const servicesModule: Module = {

@@ -74,5 +74,5 @@ export async function addSamples(
     city,
     url: `https://example.org/${service.id}`,
   }));
-  await ctx.transaction(tx => saveServices(tx, entries));
+  await ctx.transaction(tx => saveServices(ctx, tx, entries));
 }

@@ -22,6 +22,7 @@ function save(...entries: (Partial<ServiceEntry> & { name: string })[]) {
   };
   return server.ctx.transaction(tx =>
     saveServices(
+      server.ctx,
       tx,
       entries.map(entry => ({ id: entry.name, ...usual, ...entry })),
     ),

@@ -30,6 +30,7 @@ const topicHearers: Record<ChangeTopic, Role[]> = {
   helpActivity: members,
   feed: members,
   info: members,
+  services: members,
   reports: ['referent'],
 };
 

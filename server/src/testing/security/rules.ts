@@ -204,6 +204,7 @@ export const rules: Record<RouteName, Rule | Rule[]> = {
     at(nowhere, ({ code }) => ({ code, displayName: 'New' })),
   ),
   listCommunities: rule(anyAccount),
+  listRemovals: rule(anyAccount),
   getCommunity: rule(anyMember, at(community)),
   updateMembership: rule(
     anyMember,
@@ -349,6 +350,7 @@ export const rules: Record<RouteName, Rule | Rule[]> = {
     at(({ message }) => ({ messageId: message.id })),
   ),
 
+  countActiveAlerts: rule(anyAccount),
   listAlerts: rule(anyMember, at(community)),
   raiseAlert: rule(
     anyMember,

@@ -40,7 +40,8 @@ export function RequestScreen({
     ? undefined
     : findListed(queryClient, community.id, requestId);
   const known: HelpDetail | undefined =
-    query.data ?? (listed && { ...listed, muted: false });
+    query.data ??
+    (listed && { ...listed, muted: false, authorUnavailable: false });
   const request = known && requestAfter(known, changes);
   const deleted =
     request?.status === 'deleted' || errorCode(error) === 'request_deleted';

@@ -99,7 +99,7 @@ export function receiveRequest(
 
 /** Takes in the answer to one of this device's writes. */
 export function storeRequest(client: QueryClient, detail: HelpDetail): void {
-  const { muted, ...request } = detail;
+  const { muted, authorUnavailable, ...request } = detail;
   const latest = latestChangesOf(client).get(detail.id) ?? '';
   if (detail.changedAt > latest) updateLists(client, request);
   client.setQueryData(helpKeys.request(detail.id), detail);

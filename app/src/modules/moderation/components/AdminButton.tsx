@@ -6,7 +6,7 @@ import { Count, IconButton } from '~/common/ui';
 import { useActiveCommunity } from '~/services';
 import { useOpenReports } from '../hooks/useOpenReports';
 
-/** Reports notify nobody, so the way in to Admin counts those that wait. */
+/** The way in to Admin, with the number of reports that wait. */
 export function AdminButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -14,6 +14,7 @@ const icons: Record<NotificationKind, IconName> = {
   news: 'campaign',
   alert: 'warning',
   alert_status: 'warning',
+  report: 'outlined-flag',
 };
 
 interface Props {

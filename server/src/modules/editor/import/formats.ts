@@ -78,5 +78,5 @@ export const servicesFormat: Format<PlacedService> = {
     const { id, ...input } = accepted(parseInput(serviceRow, values));
     return placeService(id, input, gazetteer);
   },
-  write: (_ctx, tx, services) => saveServices(tx, services),
+  write: saveServices,
 };
