@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 
 import { expect, test } from './support';
 import { axeFaults, layoutFaults } from './tour/faults';
-import { keyboardFaults } from './tour/keyboardFaults';
+import { keyboardFaults } from './tour/keyboard-faults';
 import { stops } from './tour/stops';
 import {
   arrive,

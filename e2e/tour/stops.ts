@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import { press, type } from '../support/accounts';
+import { fill, see, tap, type Step } from './controls';
+import type { Building } from './visit';
 
 export type Viewer = 'visitor' | 'newcomer' | 'member' | 'referent';
 
@@ -9,6 +8,8 @@ export interface Landmarks {
   communityId: string;
   code: string;
   neighbourId: string;
+  /** A neighbour with whom the member has no conversation. */
+  strangerId: string;
   requestId: string;
   ownRequestId: string;
   itemId: string;
@@ -21,13 +22,15 @@ export interface Stop {
   viewer: Viewer;
   /** `:name` is filled from the landmarks. */
   path: string;
-  /** Brings the screen into the state to look at. */
-  act?: (page: Page) => Promise<unknown>;
+  /** Changes the building before the screen opens. */
+  prepare?: (building: Building) => Promise<unknown>;
+  /** Bring the screen into the state to look at. */
+  steps?: Step[];
   /** Lists are also shown empty, failing and offline. */
   isList?: boolean;
 }
 
-function stopsOf(
+export function stopsOf(
   viewer: Viewer,
   stops: Record<string, string | Omit<Stop, 'name' | 'viewer'>>,
 ): Stop[] {
@@ -39,26 +42,22 @@ function stopsOf(
 }
 
 const list = (path: string) => ({ path, isList: true });
-const pressing = (path: string, name: string | RegExp) => ({
-  path,
-  act: (page: Page) => press(page, name),
-});
-
-async function askForCode(page: Page) {
-  await type(page, 'E-mail', 'ana@example.org');
-  await press(page, 'Send the link');
-  await page.getByText('Check your e-mail').waitFor();
-}
+const pressing = (path: string, key: string) => ({ path, steps: [tap(key)] });
+const askForCode = [
+  fill('accounts:fields.email', 'ana@example.org'),
+  tap('accounts:link.send'),
+  see('accounts:mail.title'),
+];
 
 /** Every screen of the app, and the states worth seeing. */
 export const stops: Stop[] = [
   ...stopsOf('visitor', {
     welcome: '/welcome',
     'sign-in': '/sign-in',
-    'sign-in-errors': pressing('/sign-in', 'Sign in'),
+    'sign-in-errors': pressing('/sign-in', 'accounts:signIn.action'),
     'sign-up': '/sign-up',
     'request-link': '/request-link',
-    'mailed-code': { path: '/request-link', act: askForCode },
+    'mailed-code': { path: '/request-link', steps: askForCode },
     link: '/link?token=sample',
     'new-password': '/password?token=sample',
     unsubscribe: '/unsubscribe?token=sample',
@@ -72,7 +71,7 @@ export const stops: Stop[] = [
   ...stopsOf('member', {
     feed: list('/feed'),
     'feed-item': '/feed/:itemId',
-    picker: pressing('/feed', /^Switch community/),
+    picker: pressing('/feed', 'communities:picker.open'),
     help: list('/help'),
     'help-ask': '/help/new',
     'help-request': '/help/:requestId',
@@ -90,7 +89,7 @@ export const stops: Stop[] = [
     alert: '/alerts/:alertId',
     report: '/report/help/:requestId',
     settings: '/settings',
-    'sign-out': pressing('/settings', /^Sign out/),
+    'sign-out': pressing('/settings', 'accounts:signOut.action'),
     profile: '/settings/profile',
     password: '/settings/password',
     skills: '/settings/skills',

@@ -8,6 +8,10 @@ import type { Landmarks, Stop, Viewer } from './stops';
 export interface Building {
   viewers: Record<Viewer, TestPerson | null>;
   landmarks: Partial<Landmarks>;
+  params: { communityId: string };
+  member: TestPerson;
+  neighbour: TestPerson;
+  referent: TestPerson;
 }
 
 /** The demo's sample building, and someone of each kind to look at it. */
@@ -35,6 +39,10 @@ export async function sampleBuilding(server: TestServer): Promise<Building> {
   const requests = (await member.call('listHelp', { params })).items;
   const entries = (await member.call('listInfo', { params })).items;
   return {
+    params,
+    member,
+    referent,
+    neighbour: await signIn(memberIds[1]),
     viewers: {
       visitor: null,
       newcomer: await server.createPerson('', { emailConfirmed: false }),
@@ -45,6 +53,7 @@ export async function sampleBuilding(server: TestServer): Promise<Building> {
       communityId,
       code: (await referent.call('createInvite', { params, body: {} })).code,
       neighbourId: memberIds[1],
+      strangerId: memberIds[4],
       requestId: requests.find(each => each.replyCount > 0)?.id,
       ownRequestId: own.id,
       itemId: (
@@ -85,10 +94,14 @@ export async function settle(page: Page): Promise<void> {
     .toBe(true);
 }
 
-export async function arrive(page: Page, stop: Stop): Promise<void> {
+export async function arrive(
+  page: Page,
+  stop: Stop,
+  building?: Building,
+): Promise<void> {
   await settle(page);
-  if (!stop.act) return;
-  await stop.act(page);
+  if (!stop.steps) return;
+  for (const step of stop.steps) await step(page, building);
   await settle(page);
 }
 
