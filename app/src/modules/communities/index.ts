@@ -6,6 +6,7 @@ export { LastReferentWarnings } from './components/LastReferentWarnings';
 export { LeaveRow } from './components/LeaveRow';
 export { useCommunityPicker } from './hooks/useCommunityPicker';
 export { useDepartureNotice } from './hooks/useDepartureNotice';
+export { useFreshCounts } from './hooks/useFreshCounts';
 export { HandoverScreen } from './screens/HandoverScreen';
 export { JoinScreen } from './screens/JoinScreen';
 export { ProfileScreen } from './screens/ProfileScreen';

@@ -7,11 +7,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, radius, size, space } from '~/styles';
+import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { Icon, type IconName } from '../icons/Icon';
+import { errorText } from '../states/errorText';
 import { useAnnouncement } from '../states/useAnnouncement';
 import { Text } from '../typography/Text';
 
@@ -31,11 +34,21 @@ export function useToast(): ShowToast {
   return use(ToastContext);
 }
 
+/** Says why an action failed. */
+export function useFailureToast(): (error: unknown) => void {
+  const toast = useToast();
+  return useCallback(
+    error => toast(errorText(error), { tone: 'danger' }),
+    [toast],
+  );
+}
+
 function readingTime(message: string): number {
   return Math.min(4000 + message.length * 50, 10_000);
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [toast, setToast] = useState<
@@ -63,11 +76,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
       {toast.icon && <Icon name={toast.icon} size={20} color={ink} />}
       <View style={styles.words}>
         {toast.title ? (
-          <Text variant="smallStrong" color={ink} numberOfLines={2}>
+          <Text variant="smallStrong" color={ink} numberOfLines={1}>
             {toast.title}
           </Text>
         ) : null}
-        <Text variant="small" color={ink} numberOfLines={6}>
+        <Text variant="small" color={ink} numberOfLines={toast.title ? 2 : 6}>
           {toast.message}
         </Text>
       </View>
@@ -80,17 +93,25 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
       <View
         role="status"
         aria-live="polite"
-        style={[styles.lane, { top: top + size.bar + space.s }]}>
+        style={[styles.lane, { top: top + space.s }]}>
         {toast?.onPress ? (
-          <Tappable
-            feedback="dim"
-            style={look}
-            onPress={() => {
-              setToast(null);
-              toast.onPress?.();
-            }}>
-            {content}
-          </Tappable>
+          <View style={[look, styles.withClose]}>
+            <Tappable
+              feedback="dim"
+              style={styles.target}
+              onPress={() => {
+                setToast(null);
+                toast.onPress?.();
+              }}>
+              {content}
+            </Tappable>
+            <IconButton
+              icon="close"
+              label={t('close')}
+              color={ink}
+              onPress={() => setToast(null)}
+            />
+          </View>
         ) : (
           toast && <View style={[look, styles.untouched]}>{content}</View>
         )}
@@ -100,11 +121,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = defineStyles(colors => ({
-  // At the top, where neither the keyboard nor a screen's main button is.
+  // Over the title, where neither the keyboard nor Raise alert can be.
   lane: {
     position: 'absolute',
-    left: size.gutter,
-    right: size.gutter,
+    left: space.s,
+    right: space.s,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -112,12 +133,16 @@ const useStyles = defineStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: size.column - 2 * space.s,
+    minHeight: size.target,
     paddingHorizontal: space.l,
-    paddingVertical: space.m,
+    paddingVertical: space.xs,
     borderRadius: radius.sheet,
     backgroundColor: colors.text,
   },
+  withClose: { gap: 0, paddingRight: space.xs },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m },
   danger: { backgroundColor: colors.danger },
   untouched: { pointerEvents: 'none' },
   words: { flexShrink: 1 },

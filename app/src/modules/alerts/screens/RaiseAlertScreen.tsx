@@ -18,6 +18,7 @@ import {
   useDraftForm,
   useToast,
 } from '~/common/ui';
+import { useFreshCounts } from '~/modules/communities';
 import {
   communityKey,
   useActiveCommunity,
@@ -40,6 +41,7 @@ export function RaiseAlertScreen({
   const { outbox } = useServices();
   const toast = useToast();
   const confirmSending = useSendConfirmation();
+  useFreshCounts();
   const [photo, setPhoto] = useState<LocalFile | null>(null);
   const { form, clearDraft } = useDraftForm(
     alertInput,

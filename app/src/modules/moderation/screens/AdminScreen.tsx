@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, ListRow, ScrollScreen } from '~/common/ui';
+import { useFreshCounts } from '~/modules/communities';
 import { useActiveCommunity } from '~/services';
 import { useOpenReports } from '../hooks/useOpenReports';
 
@@ -10,6 +11,7 @@ export function AdminScreen(): ReactElement {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const reports = useOpenReports(community.id);
+  useFreshCounts();
 
   return (
     <ScrollScreen title={t('admin.title')} subtitle={community.name}>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -10,17 +10,16 @@ import {
   useToast,
 } from '~/common/ui';
 import { useAttempt } from '~/common/useAttempt';
-import { LastReferentWarnings } from '~/modules/communities';
+import { LastReferentWarnings, useFreshCounts } from '~/modules/communities';
 import { useMe, useServices } from '~/services';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('accounts');
-  const { api, session, storage, resync } = useServices();
+  const { api, session, storage } = useServices();
   const { confirm } = useSheets();
   const toast = useToast();
   const { email } = useMe();
-  // The warnings need today's count of referents.
-  useEffect(() => resync(), [resync]);
+  useFreshCounts();
 
   const erase = useAttempt(async () => {
     const agreed = await confirm({
