@@ -67,8 +67,10 @@ export function requestAsFeedItem(request: HelpRequest): FeedItem {
   };
 }
 
-/** The feed's order. ISO times in UTC sort as text. */
-export function newestFirst(a: FeedItem, b: FeedItem): number {
+type Dated = Pick<FeedItem, 'id' | 'createdAt'>;
+
+/** The order of the feed, requests and alerts. ISO times in UTC sort as text. */
+export function newestFirst(a: Dated, b: Dated): number {
   return `${a.createdAt}${a.id}` < `${b.createdAt}${b.id}` ? 1 : -1;
 }
 

@@ -19,10 +19,9 @@ import {
   useColors,
 } from '~/styles';
 import { IconButton } from '../buttons/IconButton';
-import { useToast } from '../overlays/Toasts';
+import { useFailureToast } from '../overlays/Toasts';
 import { AttachedPhoto } from '../photos/AttachedPhoto';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
-import { errorText } from '../states/errorText';
 import { CharacterCount } from './CharacterCount';
 import { FieldError } from './FieldError';
 import { bareInput, sendOnEnter, useGrowth } from './textInput';
@@ -59,7 +58,7 @@ export function Composer({
   const { t } = useTranslation(['common', 'contract']);
   const styles = useStyles();
   const colors = useColors();
-  const toast = useToast();
+  const showFailure = useFailureToast();
   const pick = usePhotoPicker();
   const { height } = useWindowDimensions();
   const input = useRef<TextInput>(null);
@@ -82,7 +81,7 @@ export function Composer({
     } catch (error) {
       onChangeText(value);
       setPhoto(photo);
-      toast(errorText(error), { tone: 'danger' });
+      showFailure(error);
     }
   }
 

@@ -8,7 +8,6 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { errorText } from '../states/errorText';
 import { Sheet } from '../motion/motion';
 import {
   MenuContent,
@@ -17,7 +16,7 @@ import {
   type Menu,
   type Question,
 } from './SheetContents';
-import { useToast } from './Toasts';
+import { useFailureToast } from './Toasts';
 
 interface Sheets {
   /** Resolves true on the confirming button, and false on any way of closing. */
@@ -48,7 +47,7 @@ export function useSheets(): Sheets {
 }
 
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const toast = useToast();
+  const showFailure = useFailureToast();
   const [open, setOpen] = useState<OpenSheet | null>(null);
   const latest = useRef<OpenSheet | null>(null);
 
@@ -81,11 +80,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
           <MenuContent menu={menu} onPick={close} />
         ))
           .then(action => action?.onPress())
-          .catch((error: unknown) =>
-            toast(errorText(error), { tone: 'danger' }),
-          ),
+          .catch(showFailure),
     };
-  }, [toast]);
+  }, [showFailure]);
 
   return (
     <SheetsContext value={sheets}>

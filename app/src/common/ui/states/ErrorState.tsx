@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { errorCode, errorText, isGone } from './errorText';
+import { GoneState } from './GoneState';
 
 interface Props {
   error: unknown;
@@ -12,14 +13,7 @@ interface Props {
 export function ErrorState({ error, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const action = { label: t('retry'), onPress: onRetry };
-  if (isGone(error))
-    return (
-      <EmptyState
-        icon="search-off"
-        title={t('gone.title')}
-        message={t('gone.message')}
-      />
-    );
+  if (isGone(error)) return <GoneState />;
   if (errorCode(error) === 'offline')
     return (
       <EmptyState

@@ -9,13 +9,12 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  errorText,
   Field,
   problemText,
   SectionTitle,
   Stack,
+  useFailureToast,
   useSheets,
-  useToast,
 } from '~/common/ui';
 import {
   communityKey,
@@ -30,7 +29,7 @@ export function ResponseForm({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation('alerts');
   const { outbox } = useServices();
   const { confirm } = useSheets();
-  const toast = useToast();
+  const showFailure = useFailureToast();
   const queued = useOutboxItems(changeAlert)
     .filter(item => item.payload.alertId === alert.id && !item.refusal)
     .map(item => item.payload);
@@ -71,7 +70,7 @@ export function ResponseForm({ alert }: { alert: Alert }): ReactElement {
   }
 
   const moveTo = (next: AlertStatus) => (): void =>
-    void save(next).catch(error => toast(errorText(error), { tone: 'danger' }));
+    void save(next).catch(showFailure);
 
   return (
     <>

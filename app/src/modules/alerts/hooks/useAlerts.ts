@@ -4,7 +4,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useServices } from '~/services';
+import { byCursor, useServices } from '~/services';
 import { alertKeys, type AlertGroup } from '../service/alertCache';
 
 export function useAlerts(
@@ -13,6 +13,7 @@ export function useAlerts(
 ): UseInfiniteQueryResult<InfiniteData<Page<Alert>>> {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...byCursor,
     queryKey: alertKeys.list(communityId, status),
     queryFn: ({ pageParam, signal }) =>
       api.call('listAlerts', {
@@ -20,7 +21,5 @@ export function useAlerts(
         query: { status, cursor: pageParam },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
   });
 }

@@ -4,7 +4,7 @@ import type {
   QueryClient,
   QueryKey,
 } from '@tanstack/react-query';
-import { communityKey, refreshQueries } from '~/services';
+import { communityKey, placeInPages, refreshQueries } from '~/services';
 
 export type AlertGroup = 'unresolved' | 'resolved';
 type AlertPages = InfiniteData<Page<Alert>>;
@@ -36,32 +36,6 @@ export function findAlert(
     .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0];
 }
 
-function isNewer(alert: Alert, other: Alert): boolean {
-  return alert.createdAt === other.createdAt
-    ? alert.id > other.id
-    : alert.createdAt > other.createdAt;
-}
-
-function place(data: AlertPages, alert: Alert, belongs: boolean): AlertPages {
-  const pages = data.pages.map(page => ({
-    ...page,
-    items: page.items.filter(item => item.id !== alert.id),
-  }));
-  // An alert older than every loaded page arrives with its own page.
-  const home =
-    belongs &&
-    pages.find(
-      page =>
-        page.nextCursor === null ||
-        page.items.some(item => isNewer(alert, item)),
-    );
-  if (home)
-    home.items = [...home.items, alert].sort((a, b) =>
-      isNewer(a, b) ? -1 : 1,
-    );
-  return { ...data, pages };
-}
-
 /** Applies an answer or a frame. They can arrive in either order, so the later change wins. */
 export function storeAlert(queryClient: QueryClient, alert: Alert): void {
   const known = findAlert(queryClient, alert.communityId, alert.id);
@@ -74,7 +48,11 @@ export function storeAlert(queryClient: QueryClient, alert: Alert): void {
     const key = alertKeys.list(alert.communityId, group);
     const data = queryClient.setQueryData<AlertPages>(
       key,
-      old => old && place(old, alert, group === home),
+      old =>
+        old && {
+          ...old,
+          pages: placeInPages(old.pages, alert, group === home),
+        },
     );
     const isListed = data?.pages.some(page =>
       page.items.some(item => item.id === alert.id),

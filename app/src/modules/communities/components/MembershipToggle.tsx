@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  errorText,
   OutboxNotice,
   ToggleRow,
-  useToast,
+  useFailureToast,
   type IconName,
 } from '~/common/ui';
 import { useActiveCommunity, useOutboxItems, useServices } from '~/services';
@@ -21,7 +20,7 @@ interface Props {
 /** Flips at once, offline too, and says so while the server has yet to hear of it. */
 export function MembershipToggle({ name, ...row }: Props): ReactElement {
   const { outbox } = useServices();
-  const toast = useToast();
+  const showFailure = useFailureToast();
   const { membership } = useActiveCommunity();
   const { communityId } = membership;
   const unsent = useOutboxItems(changeToggles).filter(
@@ -36,7 +35,7 @@ export function MembershipToggle({ name, ...row }: Props): ReactElement {
   function change(value: boolean): void {
     outbox
       .add(changeToggles, { communityId, change: { [name]: value } })
-      .catch((error: unknown) => toast(errorText(error), { tone: 'danger' }));
+      .catch(showFailure);
   }
 
   return (

@@ -5,7 +5,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { communityKey, unsaved, useServices } from '~/services';
+import { byCursor, communityKey, unsaved, useServices } from '~/services';
 
 /** The active members who could take over as referent. */
 export function useSuccessors(
@@ -14,6 +14,7 @@ export function useSuccessors(
 ): UseInfiniteQueryResult<InfiniteData<Page<Member>>> {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...byCursor,
     ...unsaved,
     queryKey: communityKey(communityId, 'successors', q),
     queryFn: async ({ pageParam: cursor, signal }) => {
@@ -27,8 +28,6 @@ export function useSuccessors(
         items: page.items.filter(member => member.role !== 'referent'),
       };
     },
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
     staleTime: 0,
   });

@@ -1,6 +1,6 @@
 import type { Person } from '@doorstep/contract';
 import { useTranslation } from 'react-i18next';
-import { errorText, useSheets, useToast } from '~/common/ui';
+import { useFailureToast, useSheets, useToast } from '~/common/ui';
 import { useServices } from '~/services';
 import { changeBlock } from '../service/changeBlock';
 
@@ -15,6 +15,7 @@ export function useBlocking(): Blocking {
   const { outbox } = useServices();
   const { confirm } = useSheets();
   const toast = useToast();
+  const showFailure = useFailureToast();
 
   async function change(person: Person, blocked: boolean): Promise<void> {
     try {
@@ -25,7 +26,7 @@ export function useBlocking(): Blocking {
         }),
       );
     } catch (error) {
-      toast(errorText(error), { tone: 'danger' });
+      showFailure(error);
     }
   }
 

@@ -5,7 +5,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { unsaved, useServices } from '~/services';
+import { byCursor, unsaved, useServices } from '~/services';
 import { directoryKey } from '../service/keys';
 
 export interface DirectoryFilter {
@@ -27,6 +27,7 @@ export function useDirectoryPages(
   const { api } = useServices();
   const filtered = Boolean(filter.q ?? filter.role);
   return useInfiniteQuery({
+    ...byCursor,
     queryKey: filtered
       ? directoryKey(communityId, 'search', filter)
       : directoryKey(communityId, 'all'),
@@ -40,8 +41,6 @@ export function useDirectoryPages(
         },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
     ...(filtered
       ? { ...unsaved, placeholderData: keepPreviousData }
       : { meta: { savesEveryPage: true } }),

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
-  errorText,
   FormField,
   FormSubmit,
   IconButton,
@@ -11,8 +10,8 @@ import {
   ScrollScreen,
   Stack,
   Text,
+  useFailureToast,
   useSchemaForm,
-  useToast,
 } from '~/common/ui';
 import { useActiveCommunity } from '~/services';
 import { useSaveSkills } from '../hooks/useSaveSkills';
@@ -21,7 +20,7 @@ const newSkillInput = field.input({ skill: field.requiredText(limits.skill) });
 
 export function SkillsScreen(): ReactElement {
   const { t } = useTranslation('directory');
-  const toast = useToast();
+  const showFailure = useFailureToast();
   const { community, membership } = useActiveCommunity();
   const { skills } = membership;
   const save = useSaveSkills(community.id);
@@ -38,7 +37,7 @@ export function SkillsScreen(): ReactElement {
   function remove(skill: string): void {
     save.mutate(
       skills.filter(listed => listed !== skill),
-      { onError: error => toast(errorText(error), { tone: 'danger' }) },
+      { onError: showFailure },
     );
   }
 

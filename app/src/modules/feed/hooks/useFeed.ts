@@ -3,7 +3,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useServices } from '~/services';
+import { byCursor, useServices } from '~/services';
 import { feedListKey, type FeedPages } from '../service/feedCache';
 
 export function useFeed(
@@ -12,14 +12,13 @@ export function useFeed(
 ): UseInfiniteQueryResult<FeedPages> {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...byCursor,
     queryKey: feedListKey(communityId, filter),
-    initialPageParam: null as string | null,
     queryFn: ({ pageParam: cursor, signal }) =>
       api.call('listFeed', {
         params: { communityId },
         query: { filter, cursor },
         signal,
       }),
-    getNextPageParam: page => page.nextCursor,
   });
 }

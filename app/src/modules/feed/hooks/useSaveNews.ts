@@ -1,5 +1,5 @@
 import type { NewsInput } from '@doorstep/contract';
-import { useServices, type LocalFile } from '~/services';
+import { rewriteQueued, useServices, type LocalFile } from '~/services';
 import { editNews, postNews } from '../service/feedSync';
 
 /** The post being edited, and the unsent version of it that a save replaces. */
@@ -14,25 +14,18 @@ type SaveNews = (
 ) => Promise<void>;
 
 export function useSaveNews(communityId: string, target: EditTarget): SaveNews {
-  const { outbox, api } = useServices();
+  const services = useServices();
+  const { outbox } = services;
   return async (news, attachment) => {
     const { unsentId } = target;
-    let itemId = target.itemId ?? null;
-    if (unsentId && !itemId) {
-      const outcome = await outbox.edit(
-        postNews,
-        unsentId,
-        { communityId, news },
-        { attachment },
-      );
-      if (outcome === 'edited') return;
-      itemId = (
-        await api.call('getReceipt', { params: { clientId: unsentId } })
-      ).id;
-    }
-    if (itemId)
-      await outbox.add(editNews, { communityId, itemId, news }, { attachment });
-    else await outbox.add(postNews, { communityId, news }, { attachment });
+    const post = { communityId, news };
+    if (!unsentId && !target.itemId)
+      return void (await outbox.add(postNews, post, { attachment }));
+    const itemId =
+      target.itemId ??
+      (unsentId &&
+        (await rewriteQueued(services, postNews, unsentId, post, attachment)));
+    if (itemId) await outbox.add(editNews, { ...post, itemId }, { attachment });
     // Last, as the attachment may be the earlier edit's copy.
     if (unsentId && target.itemId) await outbox.discard(unsentId);
   };

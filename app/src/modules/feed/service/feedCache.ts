@@ -1,5 +1,4 @@
 import {
-  newestFirst,
   requestAsFeedItem,
   type FeedFilter,
   type FeedItem,
@@ -11,7 +10,7 @@ import type {
   QueryClient,
   QueryKey,
 } from '@tanstack/react-query';
-import { communityKey, refreshQueries } from '~/services';
+import { communityKey, placeInPages, refreshQueries } from '~/services';
 
 export type FeedPages = InfiniteData<Page<FeedItem>>;
 
@@ -47,18 +46,8 @@ export function findListed(
 
 function withRequest(data: FeedPages, request: HelpRequest): FeedPages {
   const item = requestAsFeedItem(request);
-  const home = data.pages.findIndex(
-    ({ items, nextCursor }) =>
-      !nextCursor ||
-      items.some(other => other.id === item.id || newestFirst(item, other) < 0),
-  );
-  const pages = data.pages.map((page, index) => {
-    if (index !== home) return page;
-    const items = page.items.filter(other => other.id !== item.id);
-    if (request.status === 'open') items.push(item);
-    return { ...page, items: items.sort(newestFirst) };
-  });
-  return { ...data, pages };
+  const isOpen = request.status === 'open';
+  return { ...data, pages: placeInPages(data.pages, item, isOpen) };
 }
 
 /** Every reply changes a request for the whole building, so this fetches only when it must. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Inline } from '~/common/ui';
+import { useCopyText } from '~/common/useCopyText';
 import { useMe } from '~/services';
-import { useCopyText } from '../hooks/useCopyText';
 import { useReplyDraft } from '../hooks/useReplyDraft';
 import { ReplyRow } from './ReplyRow';
 

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Banner, Button, Composer } from '~/common/ui';
-import { useServices } from '~/services';
+import { rewriteQueued, useServices } from '~/services';
 import type { RequestActions } from '../hooks/useRequestActions';
 import { useReplyDraft } from '../hooks/useReplyDraft';
 import { replyToRequest } from '../service/outboxKinds';
@@ -30,29 +30,19 @@ export function ReplyDock({
   onSent,
 }: Props): ReactElement {
   const { t } = useTranslation('help');
-  const { api, outbox } = useServices();
+  const services = useServices();
   const [draft, setDraft] = useReplyDraft(request.id);
   const address = { communityId: request.communityId, requestId: request.id };
 
   async function save(reply: ReplyInEdit, body: string): Promise<void> {
-    if ('replyId' in reply) {
-      await actions.change({
-        action: 'editReply',
-        replyId: reply.replyId,
-        body,
-      });
-    } else if (
-      (await outbox.edit(replyToRequest, reply.clientId, {
-        ...address,
-        body,
-      })) === 'delivered'
-    ) {
-      const { id } = await api.call('getReceipt', {
-        params: { clientId: reply.clientId },
-      });
-      if (id === null) await outbox.add(replyToRequest, { ...address, body });
-      else await actions.change({ action: 'editReply', replyId: id, body });
-    }
+    const replyId =
+      'replyId' in reply
+        ? reply.replyId
+        : await rewriteQueued(services, replyToRequest, reply.clientId, {
+            ...address,
+            body,
+          });
+    if (replyId) await actions.change({ action: 'editReply', replyId, body });
     onEditEnd();
   }
 
@@ -92,7 +82,7 @@ export function ReplyDock({
       onChangeText={setDraft}
       maxCharacters={limits.reply}
       onSend={async body => {
-        await outbox.add(replyToRequest, { ...address, body });
+        await services.outbox.add(replyToRequest, { ...address, body });
         onSent();
       }}
     />

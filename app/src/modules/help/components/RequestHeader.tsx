@@ -66,7 +66,7 @@ export function RequestHeader({
             compact
             variant="outlined"
             tone="neutral"
-            icon="mail-outline"
+            icon="chat-bubble-outline"
             label={t('messagePrivately')}
             onPress={actions.messageAuthor}
           />

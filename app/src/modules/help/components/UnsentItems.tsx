@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, OutboxNotice, Stack, Text } from '~/common/ui';
+import { useCopyText } from '~/common/useCopyText';
 import { useMe, useOutboxItems } from '~/services';
-import { useCopyText } from '../hooks/useCopyText';
 import { changeRequest, replyToRequest } from '../service/outboxKinds';
 import type { RequestChange } from '../types';
 import { ReplyRow } from './ReplyRow';

@@ -6,11 +6,16 @@ import {
 } from '@doorstep/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { errorText, usePersonName, useSheets, useToast } from '~/common/ui';
+import {
+  useFailureToast,
+  usePersonName,
+  useSheets,
+  useToast,
+} from '~/common/ui';
+import { useCopyText } from '~/common/useCopyText';
 import { useMe, useMemberships, useServices } from '~/services';
 import { changeRequest } from '../service/outboxKinds';
 import type { Change } from '../types';
-import { useCopyText } from './useCopyText';
 
 export interface RequestActions {
   isMine: boolean;
@@ -32,6 +37,7 @@ export function useRequestActions(request: HelpDetail): RequestActions {
   const { confirm, showMenu } = useSheets();
   const navigation = useNavigation();
   const toast = useToast();
+  const showFailure = useFailureToast();
   const nameOf = usePersonName();
   const copy = useCopyText();
   const me = useMe();
@@ -49,7 +55,7 @@ export function useRequestActions(request: HelpDetail): RequestActions {
   }
 
   function changeOrSay(what: Change): void {
-    change(what).catch(error => toast(errorText(error), { tone: 'danger' }));
+    change(what).catch(showFailure);
   }
 
   function message(
@@ -136,7 +142,7 @@ export function useRequestActions(request: HelpDetail): RequestActions {
           onPress: () => navigation.navigate('HelpEdit', { requestId }),
         },
         messageAuthor && {
-          icon: 'mail-outline',
+          icon: 'chat-bubble-outline',
           label: t('messagePrivately'),
           onPress: messageAuthor,
         },
@@ -190,7 +196,7 @@ export function useRequestActions(request: HelpDetail): RequestActions {
           },
         isOwn && { icon: 'edit', label: t('common:edit'), onPress: onEdit },
         canWriteTo(reply.author) && {
-          icon: 'mail-outline',
+          icon: 'chat-bubble-outline',
           label: t('messagePrivately'),
           onPress: () => message(reply.author, 'reply', reply.id, reply.body),
         },

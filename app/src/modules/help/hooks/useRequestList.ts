@@ -5,7 +5,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { unsaved, useMe, useServices } from '~/services';
+import { byCursor, unsaved, useMe, useServices } from '~/services';
 import { helpKeys } from '../service/keys';
 import type { HelpFilter } from '../types';
 import { filterQuery } from '../utils/filters';
@@ -18,6 +18,7 @@ export function useRequestList(
   const { api } = useServices();
   const me = useMe();
   return useInfiniteQuery({
+    ...byCursor,
     queryKey: words
       ? [...helpKeys.searches(communityId), filter, words]
       : helpKeys.list(communityId, { ...filter, userId: me.id }),
@@ -31,8 +32,6 @@ export function useRequestList(
         },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
     ...(words ? { ...unsaved, placeholderData: keepPreviousData } : {}),
   });
 }

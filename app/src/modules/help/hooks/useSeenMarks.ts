@@ -1,21 +1,16 @@
 import type { HelpRequest } from '@doorstep/contract';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useIsInForeground, useServices } from '~/services';
+import { useIsBeingRead } from '~/common/useIsBeingRead';
+import { useServices } from '~/services';
 import { markListSeen, markRequestRead } from '../service/outboxKinds';
 
 // A mark that a full device cannot store is made again at the next visit.
 const ignore = (): void => undefined;
 
-function useIsLooking(): boolean {
-  const inForeground = useIsInForeground();
-  return useIsFocused() && inForeground;
-}
-
 /** Marks the list as seen up to its newest request, while someone is looking at it. */
 export function useMarkListSeen(newest: HelpRequest | undefined): void {
   const { outbox } = useServices();
-  const looking = useIsLooking();
+  const looking = useIsBeingRead();
   const communityId = newest?.communityId;
   const upTo = newest?.createdAt;
   useEffect(() => {
@@ -30,7 +25,7 @@ export function useMarkRequestRead(
   upTo: string,
 ): void {
   const { outbox } = useServices();
-  const looking = useIsLooking();
+  const looking = useIsBeingRead();
   useEffect(() => {
     if (looking)
       outbox

@@ -4,6 +4,7 @@ import type { ScreenProps } from '~/common/routes';
 import { Stack, Text } from '~/common/ui';
 import {
   communityKey,
+  rewriteQueued,
   useActiveCommunity,
   useOutboxItems,
   useServices,
@@ -20,7 +21,8 @@ export function AskScreen({
   route,
 }: ScreenProps<'HelpNew'>): ReactElement {
   const { t } = useTranslation(['help', 'common']);
-  const { api, outbox } = useServices();
+  const services = useServices();
+  const { outbox } = services;
   const { community } = useActiveCommunity();
   const items = useOutboxItems(askForHelp);
   // Kept from the first render: the item leaves the outbox if the connection returns meanwhile.
@@ -33,20 +35,15 @@ export function AskScreen({
     const payload = { ...text, communityId };
     if (!queued)
       return void (await outbox.add(askForHelp, payload, { attachment: file }));
-    const keepPhoto = file === queued.attachment;
-    const outcome = await outbox.edit(
+    const requestId = await rewriteQueued(
+      services,
       askForHelp,
       queued.clientId,
       payload,
-      keepPhoto ? {} : { attachment: file },
+      file,
     );
-    if (outcome === 'edited') return;
-    const { id: requestId } = await api.call('getReceipt', {
-      params: { clientId: queued.clientId },
-    });
-    // Neither queued nor on the server: it was discarded meanwhile, in another tab.
-    if (requestId === null)
-      return void (await outbox.add(askForHelp, payload, { attachment: file }));
+    if (requestId === null) return;
+    const keepPhoto = file === queued.attachment;
     await outbox.add(
       changeRequest,
       { ...payload, requestId, action: 'edit', keepPhoto },

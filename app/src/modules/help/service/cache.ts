@@ -9,9 +9,8 @@ import type {
   QueryClient,
   QueryKey,
 } from '@tanstack/react-query';
-import { refreshQueries } from '~/services';
+import { placeInPages, refreshQueries } from '~/services';
 import { passesFilter } from '../utils/filters';
-import { placeRequest } from '../utils/placeRequest';
 import { helpKeys, type ListScope } from './keys';
 
 type ListData = InfiniteData<Page<HelpRequest>>;
@@ -51,7 +50,7 @@ function updateLists(client: QueryClient, request: HelpRequest): void {
     const belongs = passesFilter(request, scope, scope.userId);
     amend<ListData>(client, queryKey, data => ({
       ...data,
-      pages: placeRequest(data.pages, request, belongs),
+      pages: placeInPages(data.pages, request, belongs),
     }));
   }
   void refreshQueries(client, helpKeys.searches(request.communityId));

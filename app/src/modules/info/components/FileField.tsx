@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FieldError,
-  IconButton,
-  ListRow,
-  errorText,
-  useToast,
-} from '~/common/ui';
+import { FieldError, IconButton, ListRow, useFailureToast } from '~/common/ui';
 import { pickDocument, type LocalFile } from '~/services';
 
 interface Props {
@@ -17,12 +11,12 @@ interface Props {
 
 export function FileField({ name, error, onChange }: Props): ReactElement {
   const { t } = useTranslation('info');
-  const toast = useToast();
+  const showFailure = useFailureToast();
 
   function pick(): void {
     pickDocument().then(
       choice => choice.status === 'picked' && onChange(choice.file),
-      (failure: unknown) => toast(errorText(failure), { tone: 'danger' }),
+      showFailure,
     );
   }
 

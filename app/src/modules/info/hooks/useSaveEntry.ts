@@ -1,5 +1,5 @@
 import type { InfoEntryInput } from '@doorstep/contract';
-import { useServices, type LocalFile } from '~/services';
+import { rewriteQueued, useServices, type LocalFile } from '~/services';
 import { addEntry, editEntry } from '../service/infoSync';
 import type { ShownEntry } from './useShownEntries';
 
@@ -13,27 +13,25 @@ export function useSaveEntry(
   communityId: string,
   shown: ShownEntry | undefined,
 ): SaveEntry {
-  const { outbox, api } = useServices();
+  const services = useServices();
+  const { outbox } = services;
   return async (entry, attachment) => {
     if (!shown) {
       await outbox.add(addEntry, { communityId, entry }, { attachment });
       return;
     }
     const { id, unsent } = shown;
-    let entryId = id;
-    if (unsent?.change === 'add') {
-      const outcome = await outbox.edit(
-        addEntry,
-        id,
-        { communityId, entry },
-        { attachment },
-      );
-      if (outcome === 'edited') return;
-      const receipt = await api.call('getReceipt', {
-        params: { clientId: id },
-      });
-      entryId = receipt.id ?? id;
-    }
+    const entryId =
+      unsent?.change === 'add'
+        ? await rewriteQueued(
+            services,
+            addEntry,
+            id,
+            { communityId, entry },
+            attachment,
+          )
+        : id;
+    if (entryId === null) return;
     await outbox.add(
       editEntry,
       { communityId, entryId, entry },

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '~/common/routes';
-import { QueryView, Screen } from '~/common/ui';
+import { GoneState, QueryView, Screen } from '~/common/ui';
 import { useActiveCommunity } from '~/services';
 import { DocumentViewer } from '../components/DocumentViewer';
-import { EntryGone } from '../components/EntryGone';
 import { useInfoEntries } from '../hooks/useInfoEntries';
 
 export function DocumentScreen({
@@ -26,7 +25,7 @@ export function DocumentScreen({
               title={entry.title}
             />
           ) : (
-            <EntryGone />
+            <GoneState />
           )
         }
       </QueryView>

@@ -2,10 +2,9 @@ import { infoSections } from '@doorstep/contract';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '~/common/routes';
-import { QueryView, ScrollScreen } from '~/common/ui';
+import { GoneState, QueryView, ScrollScreen } from '~/common/ui';
 import { useActiveCommunity } from '~/services';
 import { EntryForm } from '../components/EntryForm';
-import { EntryGone } from '../components/EntryGone';
 import { useInfoEntries } from '../hooks/useInfoEntries';
 import { useShownEntries, type ShownEntry } from '../hooks/useShownEntries';
 
@@ -31,7 +30,7 @@ export function InfoFormScreen({
   return (
     <ScrollScreen title={t(`sections.${section}`)} subtitle={community.name}>
       {entryId && !entry ? (
-        <QueryView query={query}>{() => <EntryGone />}</QueryView>
+        <QueryView query={query}>{() => <GoneState />}</QueryView>
       ) : (
         <EntryForm communityId={community.id} section={section} entry={entry} />
       )}

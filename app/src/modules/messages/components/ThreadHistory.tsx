@@ -14,8 +14,8 @@ import {
   ErrorState,
   Loading,
 } from '~/common/ui';
+import { useIsBeingRead } from '~/common/useIsBeingRead';
 import { useIsOffline } from '~/services';
-import { useIsBeingRead } from '../hooks/useIsBeingRead';
 import { useMessaging } from '../hooks/useMessaging';
 import { useMissedMessages } from '../hooks/useMissedMessages';
 import { useRowActions } from '../hooks/useRowActions';

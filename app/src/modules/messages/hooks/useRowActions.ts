@@ -1,9 +1,9 @@
 import { shorten, type Message } from '@doorstep/contract';
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheets, useToast } from '~/common/ui';
+import { useCopyText } from '~/common/useCopyText';
 import { useServices } from '~/services';
 import {
   contentOf,
@@ -32,13 +32,10 @@ export function useRowActions(
   const { outbox } = useServices();
   const { showMenu, confirm } = useSheets();
   const toast = useToast();
+  const copy = useCopyText();
   const messaging = useMessaging();
 
   return useMemo(() => {
-    async function copy(text: string): Promise<void> {
-      if (await setStringAsync(text)) toast(t('message.copied'));
-    }
-
     async function withdraw(clientId: string): Promise<void> {
       if ((await outbox.discard(clientId)) === 'delivered')
         toast(t('common:outbox.alreadySent'));
@@ -76,7 +73,7 @@ export function useRowActions(
               }
             : isFrom(entry, otherId)
               ? {
-                  icon: 'flag',
+                  icon: 'outlined-flag',
                   label: t('message.report'),
                   onPress: () =>
                     navigation.navigate('Report', {
@@ -109,6 +106,7 @@ export function useRowActions(
     showMenu,
     confirm,
     toast,
+    copy,
     messaging,
     otherId,
     isInActiveCommunity,

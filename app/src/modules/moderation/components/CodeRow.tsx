@@ -1,5 +1,4 @@
 import type { Community, InviteCode } from '@doorstep/contract';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import {
   useToast,
 } from '~/common/ui';
 import { useAttempt } from '~/common/useAttempt';
+import { useCopyText } from '~/common/useCopyText';
 import { useDates } from '~/i18n';
 import { useServices } from '~/services';
 import { useAdminAction } from '../hooks/useAdminAction';
@@ -38,11 +38,7 @@ export function CodeRow({
   const isValid = state === 'valid';
   const date = dates.dateTime(invite.expiresAt);
 
-  const copy = useAttempt(async () => {
-    await setStringAsync(code);
-    toast(t('codes.copied'));
-  });
-
+  const copy = useCopyText();
   const share = useAttempt(async () => {
     const link = api.urlOf(`/join?code=${code}`);
     const result = await shareText(
@@ -107,7 +103,7 @@ export function CodeRow({
               tone="neutral"
               label={t('codes.copy')}
               aria-label={t('codes.copyCode', { code })}
-              onPress={copy.run}
+              onPress={() => void copy(code)}
             />
             <Button
               compact

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { errorText, useToast } from '~/common/ui';
+import { useFailureToast } from '~/common/ui';
 import { refreshQueries, useServices } from '~/services';
 import { adminKeys } from '../service/adminKeys';
 
@@ -11,10 +11,10 @@ interface AdminAction {
 /** Admin's actions need a connection: each runs at once, says why it failed, and refreshes the lists. */
 export function useAdminAction(communityId: string): AdminAction {
   const { queryClient } = useServices();
-  const toast = useToast();
+  const showFailure = useFailureToast();
   const { mutate, isPending } = useMutation({
     mutationFn: (action: () => Promise<unknown>) => action(),
-    onError: error => toast(errorText(error), { tone: 'danger' }),
+    onError: showFailure,
     onSettled: () =>
       void refreshQueries(queryClient, adminKeys.all(communityId)),
   });

@@ -4,7 +4,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { unsaved, useServices } from '~/services';
+import { byCursor, unsaved, useServices } from '~/services';
 import { adminKeys } from '../service/adminKeys';
 
 export function useInvites(
@@ -12,6 +12,7 @@ export function useInvites(
 ): UseInfiniteQueryResult<InfiniteData<Page<InviteCode>>> {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...byCursor,
     ...unsaved,
     queryKey: adminKeys.codes(communityId),
     queryFn: ({ pageParam, signal }) =>
@@ -20,8 +21,6 @@ export function useInvites(
         query: { cursor: pageParam },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
     staleTime: 0,
   });
 }

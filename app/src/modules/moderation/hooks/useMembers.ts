@@ -4,7 +4,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { unsaved, useServices } from '~/services';
+import { byCursor, unsaved, useServices } from '~/services';
 import { adminKeys } from '../service/adminKeys';
 
 export function useMembers(
@@ -14,6 +14,7 @@ export function useMembers(
 ): UseInfiniteQueryResult<InfiniteData<Page<Member>>> {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...byCursor,
     ...unsaved,
     queryKey: [...adminKeys.members(communityId), status, q],
     queryFn: ({ pageParam, signal }) =>
@@ -22,8 +23,6 @@ export function useMembers(
         query: { status, q, cursor: pageParam },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
     staleTime: 0,
     // The last answer stays in view while someone types, but not across the two lists.
     placeholderData: (previous, query) =>

@@ -4,7 +4,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { unsaved, useServices } from '~/services';
+import { byCursor, unsaved, useServices } from '~/services';
 import { adminKeys } from '../service/adminKeys';
 
 export function useReports(
@@ -13,6 +13,7 @@ export function useReports(
 ): UseInfiniteQueryResult<InfiniteData<Page<ReportCase>>> {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...byCursor,
     ...unsaved,
     queryKey: [...adminKeys.reports(communityId), status],
     queryFn: ({ pageParam, signal }) =>
@@ -21,8 +22,6 @@ export function useReports(
         query: { status, cursor: pageParam },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
     staleTime: 0,
   });
 }

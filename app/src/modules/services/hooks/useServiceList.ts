@@ -4,7 +4,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { communityKey, unsaved, useServices } from '~/services';
+import { byCursor, communityKey, unsaved, useServices } from '~/services';
 
 export function useServiceList(
   communityId: string,
@@ -13,6 +13,7 @@ export function useServiceList(
 ): UseInfiniteQueryResult<InfiniteData<Page<ListedService>>> {
   const { api } = useServices();
   return useInfiniteQuery({
+    ...byCursor,
     queryKey: communityKey(communityId, 'services', { only, words }),
     queryFn: ({ pageParam, signal }) =>
       api.call('listServices', {
@@ -20,8 +21,6 @@ export function useServiceList(
         query: { only, q: words, cursor: pageParam },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
     ...(words ? unsaved : {}),
   });
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '~/common/ui';
+import { EmptyState } from './EmptyState';
 
-export function EntryGone(): ReactElement {
+/** Stands in for a record that was deleted, or is no longer this person's to read. */
+export function GoneState(): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
