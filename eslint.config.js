@@ -6,6 +6,9 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const tests = ['**/*.spec.{ts,tsx}'];
+// The props and options whose value a person reads or hears.
+const wordedNames = '^(.*[lL]abel|(sub)?title|message|hint|placeholder|text|detail|error|accessibilityHint)$';
+const wordedValue = `:matches(Property[key.name=/${wordedNames}/] > .value, CallExpression[callee.name='toast'] > :first-child)`;
 const browserOnly = [
   'window',
   'document',
@@ -60,22 +63,8 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       'i18next/no-literal-string': [
         'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'label',
-              'title',
-              'message',
-              'hint',
-              'placeholder',
-              'aria-label',
-              'accessibilityLabel',
-              'accessibilityHint',
-            ],
-          },
-        },
-      ],
+        { mode: 'jsx-only', 'jsx-attributes': { include: [wordedNames] } }],
+'no-restricted-syntax': ['error', { selector: `Literal[value=/^[A-Z][a-z]/]${wordedValue}`, message: 'Put this text in app/locales.' }],
     },
   },
   {
@@ -85,7 +74,8 @@ export default defineConfig(
   },
   {
     files: [...tests, 'e2e/**', '**/testing/**'],
-    rules: {
+ rules: {
+ 'no-restricted-syntax': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },

@@ -1,4 +1,5 @@
 import { languages } from '@doorstep/contract';
+import { ESLint } from 'eslint';
 import { readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { describe, expect, test } from 'vitest';
@@ -50,3 +51,39 @@ describe.each([...new Set(files.map(file => inLanguage(file, 'en')))])(
     );
   },
 );
+
+const frenchFaults = {
+  'needs a no-break space': /[^\u00a0\d][;?!»%]|[^\u00a0\d]:(?!\/\/)|«[^\u00a0]/,
+  'needs a curly apostrophe': /'/,
+  // "de Anne" should be "d’Anne", and no rule tells "d’Hélène" from "de Hassan".
+  'may need an elision': /\b(de|que|le|la) {{(name|names|sender|community|city|title|address)}}/i,
+};
+
+function frenchFaultsIn(text: string): string[] {
+  return Object.entries(frenchFaults)
+    .filter(([, pattern]) => pattern.test(text))
+    .map(([fault]) => `${text}: ${fault}`);
+}
+
+test('French follows its typography, and puts no name where it would elide', () => {
+  const french = files
+    .filter(file => file === inLanguage(file, 'fr'))
+    .flatMap(file => texts(JSON.parse(readFileSync(join(root, file), 'utf8'))));
+  expect(french.length).toBeGreaterThan(500);
+  expect(french.flatMap(([, text]) => frenchFaultsIn(text))).toEqual([]);
+  expect(frenchFaultsIn("C'est la photo de {{name}} ?")).toHaveLength(3);
+});
+
+test('the linter refuses text written into a component', async () => {
+  const lines = [
+    'export const a = <Text>Hello</Text>;',
+    'export const b = <ListRow subtitle="Hello" />;',
+    "export const c = <Button label={busy ? 'Hello' : t('send')} />;",
+    "confirm({ confirmLabel: 'Hello' });",
+    "toast('Hello');",
+  ];
+  const filePath = join(root, 'app/src/Sample.tsx');
+  const [{ messages }] = await new ESLint({ cwd: root }).lintText(lines.join('\n'), { filePath });
+  const refused = messages.filter(({ ruleId }) => /no-(literal-string|restricted-syntax)/.test(ruleId ?? ''));
+  expect(refused.map(({ line }) => line)).toEqual([1, 2, 3, 4, 5]);
+}, 60_000);

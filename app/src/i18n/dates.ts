@@ -36,6 +36,11 @@ function isDaysAgo(moment: Moment, days: number): boolean {
   return day.toDateString() === new Date(moment).toDateString();
 }
 
+/** French writes its weekdays in lower case, except where they start a line. */
+function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function isThisYear(moment: Moment): boolean {
   return new Date(moment).getFullYear() === new Date().getFullYear();
 }
@@ -62,10 +67,8 @@ function createDateFormats(language: string): DateFormats {
     day(moment) {
       if (isDaysAgo(moment, 0)) return t('today');
       if (isDaysAgo(moment, 1)) return t('yesterday');
-      return format(moment, {
-        ...longDay,
-        year: isThisYear(moment) ? undefined : 'numeric',
-      });
+      const year = isThisYear(moment) ? undefined : 'numeric';
+      return capitalised(format(moment, { ...longDay, year }));
     },
     recent(moment) {
       if (isDaysAgo(moment, 0)) return format(moment, clock);
@@ -74,11 +77,8 @@ function createDateFormats(language: string): DateFormats {
     },
     weekday(weekday) {
       // January 2024 began on a Monday.
-      const name = format(Date.UTC(2024, 0, weekday), {
-        weekday: 'long',
-        timeZone: 'UTC',
-      });
-      return name.charAt(0).toUpperCase() + name.slice(1);
+      const day = Date.UTC(2024, 0, weekday);
+      return capitalised(format(day, { weekday: 'long', timeZone: 'UTC' }));
     },
   };
 }
