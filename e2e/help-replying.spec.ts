@@ -215,7 +215,8 @@ test('a reply to a request resolved meanwhile says why, and keeps its text', asy
   await community.referent.call('resolveHelp', at(request));
 
   await networkOf(page).restore();
-  await page.getByRole('button', { name: 'Not sent' }).click();
+  await page.getByRole('button', { name: '1 item could not be sent' }).click();
+  await page.getByRole('button', { name: 'Open', exact: true }).click();
   await expect(replies(page)).toHaveText([
     /I have one.*This request is resolved, so it takes no more replies/,
   ]);

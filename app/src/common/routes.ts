@@ -23,6 +23,7 @@ export type ScreenParams = {
   Settings: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
+  Unsent: undefined;
 
   Join: { code?: string } | undefined;
   Profile: undefined;

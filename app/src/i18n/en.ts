@@ -11,6 +11,7 @@ import messages from '../../locales/en/messages.json';
 import moderation from '../../locales/en/moderation.json';
 import notifications from '../../locales/en/notifications.json';
 import services from '../../locales/en/services.json';
+import unsent from '../../locales/en/unsent.json';
 
 export const en = {
   contract,
@@ -26,4 +27,5 @@ export const en = {
   moderation,
   notifications,
   services,
+  unsent,
 };

@@ -11,6 +11,7 @@ import messages from '../../locales/fr/messages.json';
 import moderation from '../../locales/fr/moderation.json';
 import notifications from '../../locales/fr/notifications.json';
 import services from '../../locales/fr/services.json';
+import unsent from '../../locales/fr/unsent.json';
 
 export const fr = {
   contract,
@@ -26,4 +27,5 @@ export const fr = {
   moderation,
   notifications,
   services,
+  unsent,
 };

@@ -7,6 +7,7 @@ import { CrashBoundary, IconButton, TitleBar } from '~/common/ui';
 import { useCommunityPicker } from '~/modules/communities';
 import { useUnreadByCommunity } from '~/modules/messages';
 import { AdminButton } from '~/modules/moderation';
+import { UnsentBanner } from '~/modules/unsent';
 import { useActiveCommunity } from '~/services';
 import { LinkParams } from './LinkParams';
 
@@ -37,6 +38,7 @@ export function TabFrame({
           </>
         }
       />
+      <UnsentBanner />
       <View style={styles.fill}>
         <LinkParams>
           <CrashBoundary key={community.id}>{children}</CrashBoundary>

@@ -37,6 +37,7 @@ export const places: Record<ScreenName, Place> = {
   Settings: { path: 'settings', audience: 'accounts' },
   ChangePassword: { path: 'settings/password', audience: 'accounts' },
   DeleteAccount: { path: 'settings/delete-account', audience: 'accounts' },
+  Unsent: { path: 'unsent', audience: 'accounts' },
 
   Join: { path: 'join', audience: 'accounts' },
   Profile: { path: 'settings/profile', audience: 'members' },

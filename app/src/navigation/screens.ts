@@ -12,6 +12,7 @@ import * as moderation from '~/modules/moderation';
 import * as notifications from '~/modules/notifications';
 import * as services from '~/modules/services';
 import * as settings from '~/modules/settings';
+import * as unsent from '~/modules/unsent';
 import { Tabs } from './Tabs';
 
 export const screens: {
@@ -32,6 +33,7 @@ export const screens: {
   Handover: communities.HandoverScreen,
   Settings: settings.SettingsScreen,
   DeleteAccount: settings.DeleteAccountScreen,
+  Unsent: unsent.UnsentScreen,
 
   FeedItem: feed.FeedItemScreen,
   NewsForm: feed.NewsFormScreen,

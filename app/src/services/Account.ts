@@ -51,6 +51,9 @@ export class Account {
         await api.call('setPushToken', { body: { token } });
       }),
       resync: () => this.resync(),
+      summarise: ({ kind, payload, clientId }) =>
+        kinds.find(({ name }) => name === kind)?.summary?.(payload, clientId) ??
+        {},
     };
     this.services = services;
     this.archive = new QueryArchive(queryClient, storage.cache, device.timers);

@@ -11,6 +11,7 @@ export { rewriteQueued } from './outbox/rewrite';
 export type { Delivery, OutboxItem } from './outbox/types';
 export {
   defineOutboxKind,
+  type ItemSummary,
   type OutboxKind,
   type Services,
   type SyncModule,

@@ -7,7 +7,11 @@ export { useFileSource } from './files/useFileSource';
 export { useDraft } from './hooks/useDraft';
 export { useIsInForeground } from './hooks/useIsInForeground';
 export { useIsOffline } from './hooks/useIsOffline';
-export { useOutboxItems, useUnsentCount } from './hooks/useOutbox';
+export {
+  useOutboxItems,
+  useRefusedItems,
+  useUnsentCount,
+} from './hooks/useOutbox';
 export { usePushPermission } from './hooks/usePushPermission';
 export {
   useActiveCommunity,

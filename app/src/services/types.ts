@@ -5,7 +5,7 @@ import type { ServerClock } from './api/ServerClock';
 import type { AccountStorage, Device } from './device/types';
 import type { Drafts } from './drafts/Drafts';
 import type { Outbox } from './outbox/Outbox';
-import type { Kind } from './outbox/types';
+import type { Kind, OutboxItem } from './outbox/types';
 import type { LocalPushGateway } from './push/LocalPushGateway';
 import type { Session } from './session/Session';
 import type { LiveSocket } from './socket/LiveSocket';
@@ -30,13 +30,23 @@ export interface Services extends SharedServices {
   push: LocalPushGateway;
   /** Catches up on everything over HTTP, retrying until it has. */
   resync: () => void;
+  summarise: (item: OutboxItem) => ItemSummary;
+}
+
+/** An outbox item as it is shown away from the screen where it was written. */
+export interface ItemSummary {
+  communityId?: string;
+  /** What its author typed. Empty parts are skipped. */
+  typed?: (string | null | undefined)[];
+  /** The screen that shows it in its setting. */
+  path?: string;
 }
 
 export type OutboxKind<Payload, Result = unknown> = Kind<
   Services,
   Payload,
   Result
->;
+> & { summary?(payload: Payload, clientId: string): ItemSummary };
 
 export function defineOutboxKind<Payload, Result = unknown>(
   kind: OutboxKind<Payload, Result>,

@@ -17,6 +17,11 @@ const directoryEntryRecord = out.record({
 });
 export type DirectoryEntry = InferType<typeof directoryEntryRecord>;
 
+const profileRecord = directoryEntryRecord.shape({
+  /** A message of yours would be refused with `person_unavailable`. */
+  unavailable: out.boolean,
+});
+
 export const directoryRoutes = defineRoutes({
   listDirectory: {
     method: 'GET',
@@ -35,7 +40,7 @@ export const directoryRoutes = defineRoutes({
     path: '/communities/:communityId/directory/:userId',
     auth: 'session',
     summary: "A visible member's profile",
-    response: directoryEntryRecord,
+    response: profileRecord,
   },
   listBlocks: {
     method: 'GET',

@@ -1,3 +1,4 @@
+export { BlockNotice } from './components/BlockNotice';
 export { useBlocking } from './hooks/useBlocking';
 export { useIsBlocked } from './hooks/useBlockedPeople';
 export { useNeighbour } from './hooks/useNeighbour';

@@ -1,7 +1,7 @@
 import type { RouteHandlers } from '../../platform/http/handlers';
 import { Refusal } from '../../platform/refusal';
 import { accessCommunity } from '../communities';
-import { block, listBlocked, unblock } from './blocks';
+import { block, hasBlocked, listBlocked, unblock } from './blocks';
 import { readEntries } from './queries';
 import { searchDirectory } from './search';
 
@@ -15,7 +15,10 @@ export const directoryRoutes: RouteHandlers = {
     await accessCommunity(db, userId, params.communityId);
     const [entry] = await readEntries(db, params.communityId, [params.userId]);
     if (!entry) throw new Refusal('not_found');
-    return entry;
+    return {
+      ...entry,
+      unavailable: await hasBlocked(db, params.userId, userId),
+    };
   },
 
   async listBlocks(ctx, { userId }) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '~/common/routes';
 import {
+  Banner,
   Button,
   Divider,
   LinkedText,
@@ -77,6 +78,14 @@ export function AlertScreen({ route }: ScreenProps<'Alert'>): ReactElement {
                 <MessageAuthor alert={alert} />
               )}
             </Stack>
+            {residence?.community.referentCount === 0 &&
+              alert.status !== 'resolved' && (
+                <Banner
+                  tone="neutral"
+                  title={t('noReferent.title')}
+                  message={t('noReferent.message')}
+                />
+              )}
             <UnsentParts alertId={alert.id} />
             {residence?.membership.role === 'referent' && (
               <>

@@ -13,6 +13,7 @@ export const alertKeys = {
   lists: (communityId: string): QueryKey => communityKey(communityId, 'alerts'),
   list: (communityId: string, group: AlertGroup): QueryKey =>
     communityKey(communityId, 'alerts', group),
+  counts: (): QueryKey => ['activeAlerts'],
   details: (): QueryKey => ['alert'],
   detail: (alertId: string): QueryKey => ['alert', alertId],
 };

@@ -21,6 +21,7 @@ function secondsSince(writtenAt: number): number {
 
 export const attachAlertPhoto = defineOutboxKind<{ alertId: string }>({
   name: 'alerts.photo',
+  summary: ({ alertId }) => ({ path: `/alerts/${alertId}` }),
   repeatable: true,
   async send({ payload, uploaded }, { api, queryClient }) {
     if (!uploaded) return;
@@ -36,6 +37,11 @@ export const attachAlertPhoto = defineOutboxKind<{ alertId: string }>({
 
 export const raiseAlert = defineOutboxKind<UnsentAlert, { alertId: string }>({
   name: 'alerts.raise',
+  summary: ({ communityId, description }) => ({
+    communityId,
+    typed: [description],
+    path: '/alerts',
+  }),
   urgent: true,
   attachmentFollowsAs: attachAlertPhoto,
   async send(
@@ -53,6 +59,10 @@ export const raiseAlert = defineOutboxKind<UnsentAlert, { alertId: string }>({
 
 export const changeAlert = defineOutboxKind<AlertChange>({
   name: 'alerts.change',
+  summary: ({ alertId, note }) => ({
+    typed: [note],
+    path: `/alerts/${alertId}`,
+  }),
   lane: ({ alertId }) => `alert:${alertId}`,
   repeatable: true,
   async send({ payload: { alertId, ...body } }, { api, queryClient }) {
@@ -66,12 +76,16 @@ export const changeAlert = defineOutboxKind<AlertChange>({
 export const alertsSync: SyncModule = {
   outbox: [raiseAlert, attachAlertPhoto, changeAlert],
   frames: {
-    alert: ({ alert }, { queryClient }) => storeAlert(queryClient, alert),
+    alert({ alert }, { queryClient }) {
+      storeAlert(queryClient, alert);
+      void refreshQueries(queryClient, alertKeys.counts());
+    },
     // A change of role changes which alerts may be seen.
     changed({ topic, communityId }, { queryClient }) {
       if (topic !== 'communities' || !communityId) return;
       void refreshQueries(queryClient, alertKeys.lists(communityId));
       void refreshQueries(queryClient, alertKeys.details());
+      void refreshQueries(queryClient, alertKeys.counts());
     },
   },
 };

@@ -11,9 +11,11 @@ import {
 } from '~/common/ui';
 import { useGoHome } from '~/common/useGoHome';
 import { DeleteAccountRow, SignOutRow } from '~/modules/accounts';
+import { UnsentBanner } from '~/modules/unsent';
 import { useServices, useSession } from '~/services';
 import { CodeForm, type Invitation } from '../components/CodeForm';
 import { JoinForm } from '../components/JoinForm';
+import { RemovalNotices } from '../components/RemovalNotices';
 
 export function JoinScreen({
   navigation,
@@ -69,6 +71,12 @@ export function JoinScreen({
           />
         )
       }>
+      {isNewcomer && (
+        <>
+          <RemovalNotices />
+          <UnsentBanner />
+        </>
+      )}
       <CodeForm
         linkedCode={route.params?.code}
         onFound={found =>

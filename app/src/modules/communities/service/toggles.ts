@@ -11,6 +11,7 @@ export const changeToggles = defineOutboxKind<{
   change: Partial<Toggles>;
 }>({
   name: 'communities.toggles',
+  summary: ({ communityId }) => ({ communityId, path: '/settings' }),
   lane: ({ communityId }) => `membership ${communityId}`,
   repeatable: true,
   async send({ payload: { communityId, change } }, { api, session }) {

@@ -8,6 +8,9 @@ import { useServices } from '~/services';
 import { directoryKey } from '../service/keys';
 import type { DirectoryPages } from './useDirectoryPages';
 
+/** A row does not say whether its person is available. */
+type Profile = DirectoryEntry & { unavailable?: boolean };
+
 function findListed(
   queryClient: QueryClient,
   communityId: string,
@@ -29,11 +32,11 @@ export function useNeighbour(
   communityId: string,
   userId: string,
   enabled = true,
-): UseQueryResult<DirectoryEntry> {
+): UseQueryResult<Profile> {
   const { api, queryClient } = useServices();
   return useQuery({
     queryKey: directoryKey(communityId, 'entry', userId),
-    queryFn: ({ signal }) =>
+    queryFn: ({ signal }): Promise<Profile> =>
       api.call('getDirectoryEntry', {
         params: { communityId, userId },
         signal,

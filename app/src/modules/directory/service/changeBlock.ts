@@ -17,6 +17,7 @@ export function withBlockChange(
 
 export const changeBlock = defineOutboxKind<BlockChange>({
   name: 'directory.block',
+  summary: ({ person }) => ({ typed: [person.displayName] }),
   lane: ({ person }) => `block/${person.id}`,
   repeatable: true,
   latestOnly: true,

@@ -16,6 +16,7 @@ import {
   usePageItems,
 } from '~/common/ui';
 import { ActiveAlertBanner, RaiseAlertButton } from '~/modules/alerts';
+import { RemovalNotices } from '~/modules/communities';
 import { RequestCard } from '~/modules/help';
 import { ReachBanners } from '~/modules/notifications';
 import { useActiveCommunity } from '~/services';
@@ -63,6 +64,7 @@ export function FeedScreen(): ReactElement {
           <>
             <ActiveAlertBanner />
             <RaiseAlertButton />
+            <RemovalNotices />
             <ReachBanners />
             <Chips
               label={t('filter')}

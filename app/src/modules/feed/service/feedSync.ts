@@ -1,5 +1,9 @@
 import type { NewsInput } from '@doorstep/contract';
-import { defineOutboxKind, type SyncModule } from '~/services';
+import {
+  defineOutboxKind,
+  type ItemSummary,
+  type SyncModule,
+} from '~/services';
 import { applyRequest, feedItemKey, refreshFeed } from './feedCache';
 
 interface NewPost {
@@ -14,10 +18,16 @@ interface PostTarget {
 
 const lane = ({ itemId }: PostTarget): string => `feed:${itemId}`;
 
+const summary = ({ communityId, news }: NewPost): ItemSummary => ({
+  communityId,
+  typed: [news.title, news.body, news.place],
+});
+
 // Each waits for the list, so that a post is on screen before it leaves the outbox.
 
 export const postNews = defineOutboxKind<NewPost>({
   name: 'feed.post',
+  summary,
   async send({ clientId, payload, uploaded }, { api, queryClient }) {
     const { communityId, news } = payload;
     const saved = await api.call('createNews', {
@@ -31,6 +41,7 @@ export const postNews = defineOutboxKind<NewPost>({
 
 export const editNews = defineOutboxKind<NewPost & PostTarget>({
   name: 'feed.edit',
+  summary,
   repeatable: true,
   lane,
   async send({ payload, uploaded }, { api, queryClient }) {
@@ -46,6 +57,10 @@ export const editNews = defineOutboxKind<NewPost & PostTarget>({
 
 export const hideNews = defineOutboxKind<PostTarget>({
   name: 'feed.hide',
+  summary: ({ communityId, itemId }) => ({
+    communityId,
+    path: `/feed/${itemId}`,
+  }),
   repeatable: true,
   lane,
   async send({ payload: { communityId, itemId } }, { api, queryClient }) {

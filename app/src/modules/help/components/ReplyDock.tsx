@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Banner, Button, Composer } from '~/common/ui';
+import { BlockNotice, useIsBlocked } from '~/modules/directory';
 import { rewriteQueued, useServices } from '~/services';
 import type { RequestActions } from '../hooks/useRequestActions';
 import { useReplyDraft } from '../hooks/useReplyDraft';
@@ -32,6 +33,7 @@ export function ReplyDock({
   const { t } = useTranslation('help');
   const services = useServices();
   const [draft, setDraft] = useReplyDraft(request.id);
+  const isBlocked = useIsBlocked(request.authorId);
   const address = { communityId: request.communityId, requestId: request.id };
 
   async function save(reply: ReplyInEdit, body: string): Promise<void> {
@@ -73,6 +75,9 @@ export function ReplyDock({
       </Banner>
     );
   }
+
+  if (isBlocked || request.authorUnavailable)
+    return <BlockNotice person={request.author} isOwn={isBlocked} />;
 
   return (
     <Composer

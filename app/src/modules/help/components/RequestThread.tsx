@@ -12,6 +12,7 @@ import {
   usePersonName,
 } from '~/common/ui';
 import { useDates } from '~/i18n';
+import { useIsBlocked } from '~/modules/directory';
 import { useOutboxItems } from '~/services';
 import { useQueuedChanges } from '../hooks/useQueuedChanges';
 import { useRequestActions } from '../hooks/useRequestActions';
@@ -42,7 +43,9 @@ export function RequestThread({ request, query }: Props): ReactElement {
   );
   const { data: loaded } = query;
   const { helpfulReplyId } = request;
-  const isOpen = request.status === 'open';
+  const isBlocked = useIsBlocked(request.authorId);
+  const canReply =
+    request.status === 'open' && !isBlocked && !request.authorUnavailable;
   useMarkRequestRead(
     request,
     loaded?.[loaded.length - 1]?.createdAt ?? request.createdAt,
@@ -111,7 +114,7 @@ export function RequestThread({ request, query }: Props): ReactElement {
           />
         }
         empty={
-          isOpen && !hasUnsent ? (
+          canReply && !hasUnsent ? (
             <Stack padded>
               <Text color="muted" centered>
                 {t(actions.isMine ? 'reply.noneForYou' : 'reply.none')}
@@ -125,12 +128,12 @@ export function RequestThread({ request, query }: Props): ReactElement {
               requestId={request.id}
               delivered={loaded?.map(reply => reply.clientId)}
               onEdit={
-                isOpen
+                canReply
                   ? (clientId, body) => setEditing({ clientId, body })
                   : undefined
               }
             />
-            {!isOpen && <KeptDraft requestId={request.id} />}
+            {!canReply && <KeptDraft requestId={request.id} />}
           </>
         }
       />

@@ -4,7 +4,7 @@ import { Button, OutboxNotice, Stack, Text } from '~/common/ui';
 import { useCopyText } from '~/common/useCopyText';
 import { useMe, useOutboxItems } from '~/services';
 import { changeRequest, replyToRequest } from '../service/outboxKinds';
-import type { RequestChange } from '../types';
+import { typedIn } from '../utils/queuedChanges';
 import { ReplyRow } from './ReplyRow';
 
 interface RepliesProps {
@@ -53,13 +53,6 @@ export function UnsentReplies({
       ))}
     </>
   );
-}
-
-function typedIn(change: RequestChange): string {
-  if (change.action === 'editReply') return change.body;
-  return change.action === 'edit'
-    ? [change.title, change.body].filter(Boolean).join('\n')
-    : '';
 }
 
 /** Changes that wait for a connection, or were refused. One on its way needs no notice. */

@@ -14,7 +14,7 @@ import {
 import { useActiveCommunity, useMe, useOutboxItems } from '~/services';
 import { useIsCramped } from '~/styles';
 import { ListControls } from '../components/ListControls';
-import { ListNotices } from '../components/ListNotices';
+import { NewRepliesBanner } from '../components/NewRepliesBanner';
 import { QueuedRequestCard } from '../components/QueuedRequestCard';
 import { RequestCard } from '../components/RequestCard';
 import { useHelpActivity } from '../hooks/useHelpActivity';
@@ -135,7 +135,7 @@ function CommunityRequests({
             {cramped && controls}
             {!words && (
               <>
-                <ListNotices communityId={communityId} activity={activity} />
+                <NewRepliesBanner activity={activity} />
                 {queued.map(item => (
                   <QueuedRequestCard key={item.clientId} item={item} />
                 ))}

@@ -5,6 +5,7 @@ import type {
   RequestAddress,
   RequestChange,
 } from '../types';
+import { typedIn } from '../utils/queuedChanges';
 import { dropReply, storeReply, storeRequest } from './cache';
 import { helpKeys } from './keys';
 
@@ -14,6 +15,11 @@ const requestLane = ({ requestId }: RequestAddress): string =>
 
 export const askForHelp = defineOutboxKind<NewRequest>({
   name: 'help.request',
+  summary: ({ communityId, title, body }, clientId) => ({
+    communityId,
+    typed: [title, body],
+    path: `/help/new?clientId=${clientId}`,
+  }),
   async send(
     { clientId, payload: { communityId, ...text }, uploaded },
     { api, queryClient },
@@ -28,6 +34,11 @@ export const askForHelp = defineOutboxKind<NewRequest>({
 
 export const replyToRequest = defineOutboxKind<NewReply>({
   name: 'help.reply',
+  summary: ({ communityId, requestId, body }) => ({
+    communityId,
+    typed: [body],
+    path: `/help/${requestId}`,
+  }),
   lane: requestLane,
   async send({ clientId, payload: { requestId, body } }, { api, queryClient }) {
     const reply = await api.call('createReply', {
@@ -41,6 +52,11 @@ export const replyToRequest = defineOutboxKind<NewReply>({
 
 export const changeRequest = defineOutboxKind<RequestChange>({
   name: 'help.change',
+  summary: change => ({
+    communityId: change.communityId,
+    typed: [typedIn(change)],
+    path: `/help/${change.requestId}`,
+  }),
   lane: requestLane,
   repeatable: true,
   async send({ payload: change, uploaded }, { api, queryClient }) {

@@ -51,3 +51,10 @@ export function repliesAfter(
     );
   }, replies);
 }
+
+export function typedIn(change: RequestChange): string {
+  if (change.action === 'editReply') return change.body;
+  return change.action === 'edit'
+    ? [change.title, change.body].filter(Boolean).join('\n')
+    : '';
+}

@@ -8,6 +8,7 @@ import {
   communityKey,
   defineOutboxKind,
   refreshQueries,
+  type ItemSummary,
   type SyncModule,
 } from '~/services';
 
@@ -42,8 +43,19 @@ export interface EntryTarget {
 
 const lane = ({ entryId }: EntryTarget): string => `info:${entryId}`;
 
+// An access code is shown only on a tap, in Info.
+const summary = ({ communityId, entry }: NewEntry): ItemSummary => ({
+  communityId,
+  typed: [
+    entry.title,
+    entry.section === 'codes' ? null : entry.body,
+    entry.phone,
+  ],
+});
+
 export const addEntry = defineOutboxKind<NewEntry>({
   name: 'info.add',
+  summary,
   async send({ clientId, payload, uploaded }, { api, queryClient }) {
     const { communityId, entry } = payload;
     const saved = await api.call('createInfo', {
@@ -56,6 +68,7 @@ export const addEntry = defineOutboxKind<NewEntry>({
 
 export const editEntry = defineOutboxKind<NewEntry & EntryTarget>({
   name: 'info.edit',
+  summary,
   repeatable: true,
   lane,
   async send({ payload, uploaded }, { api, queryClient }) {
@@ -70,6 +83,7 @@ export const editEntry = defineOutboxKind<NewEntry & EntryTarget>({
 
 export const deleteEntry = defineOutboxKind<EntryTarget>({
   name: 'info.delete',
+  summary: ({ communityId }) => ({ communityId }),
   repeatable: true,
   lane,
   async send({ payload: { communityId, entryId } }, { api, queryClient }) {

@@ -1,8 +1,8 @@
 import type { Person, ReadOnlyReason } from '@doorstep/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button } from '~/common/ui';
-import { useBlocking } from '~/modules/directory';
+import { Banner } from '~/common/ui';
+import { BlockNotice } from '~/modules/directory';
 
 interface Props {
   reason: ReadOnlyReason;
@@ -16,9 +16,10 @@ export function ReadOnlyNotice({
   other,
   communityName,
 }: Props): ReactElement {
-  const { t } = useTranslation(['messages', 'directory']);
-  const { unblock } = useBlocking();
+  const { t } = useTranslation('messages');
   const cause = other.deleted ? 'account_deleted' : reason;
+  if (cause === 'person_blocked' || cause === 'person_unavailable')
+    return <BlockNotice person={other} isOwn={cause === 'person_blocked'} />;
   return (
     <Banner
       tone="neutral"
@@ -27,15 +28,7 @@ export function ReadOnlyNotice({
       message={t(`readOnly.${cause}`, {
         name: other.displayName,
         community: communityName,
-      })}>
-      {cause === 'person_blocked' && (
-        <Button
-          compact
-          variant="outlined"
-          label={t('directory:block.undo')}
-          onPress={() => void unblock(other)}
-        />
-      )}
-    </Banner>
+      })}
+    />
   );
 }

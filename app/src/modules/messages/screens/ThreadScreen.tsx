@@ -20,6 +20,7 @@ import { ThreadHistory } from '../components/ThreadHistory';
 import type { TimelineHandle } from '../components/Timeline';
 import { useCorrespondent } from '../hooks/useCorrespondent';
 import { useMessaging } from '../hooks/useMessaging';
+import { useReadOnlyReason } from '../hooks/useReadOnlyReason';
 import { useThreadMenu } from '../hooks/useThreadMenu';
 import type { Citation } from '../utils/entries';
 
@@ -51,8 +52,7 @@ export function ThreadScreen({
   const timeline = useRef<TimelineHandle>(null);
   useQuietAbout(conversation?.id);
 
-  const readOnly =
-    conversation?.readOnly ?? (isBlocked ? 'person_blocked' : null);
+  const readOnly = useReadOnlyReason(peer, conversation);
   const openProfile =
     isInActiveCommunity && !other.deleted
       ? () => navigation.navigate('Neighbour', { userId })

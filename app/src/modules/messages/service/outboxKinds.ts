@@ -10,6 +10,11 @@ import {
 
 export const sendMessage = defineOutboxKind<OutgoingMessage>({
   name: 'messages.send',
+  summary: message => ({
+    communityId: message.communityId,
+    typed: [message.text],
+    path: `/messages/${peerKey(message)}`,
+  }),
   lane: message => `messages/${peerKey(message)}`,
   needsSocket: true,
   prepare: (message, services) => mailboxOf(services).conversationFor(message),

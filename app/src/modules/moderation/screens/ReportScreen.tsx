@@ -26,9 +26,7 @@ export function ReportScreen({
   const { outbox } = useServices();
   const toast = useToast();
   const unsent = useOutboxItems(fileReport).filter(
-    item =>
-      item.state !== 'sending' &&
-      (item.refusal || item.payload.targetId === targetId),
+    item => item.state !== 'sending' && item.payload.targetId === targetId,
   );
   const { form, clearDraft } = useDraftForm(
     reportInput,

@@ -6,6 +6,7 @@ export const fileReport = defineOutboxKind<
   Omit<RouteBody<'createReport'>, 'clientId'>
 >({
   name: 'moderation.report',
+  summary: ({ reason }) => ({ typed: [reason] }),
   async send({ clientId, payload }, { api }) {
     await api.call('createReport', { body: { ...payload, clientId } });
   },

@@ -1,0 +1,2 @@
+export { UnsentBanner } from './components/UnsentBanner';
+export { UnsentScreen } from './screens/UnsentScreen';

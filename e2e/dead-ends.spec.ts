@@ -1,0 +1,148 @@
+// Whoever cannot go on is told why, where they are, and loses nothing.
+import { randomUUID } from 'node:crypto';
+import { ask } from '../server/src/testing/help';
+import { expect, networkOf, test } from './support';
+import { expectScreen, press, type } from './support/accounts';
+
+const leak = community => ({
+  params: community.params,
+  body: { clientId: randomUUID(), category: 'water_leak', audience: 'all' },
+});
+
+test('a block is explained before a reply or a first message is typed', async ({
+  community,
+  open,
+}) => {
+  const [ana, ben] = [
+    await community.addMember('Ana'),
+    await community.addMember('Ben'),
+  ];
+  const [hers, his] = [
+    await ask(ana, community, 'Drill'),
+    await ask(ben, community, 'Saw'),
+  ];
+  await ana.call('block', { params: { userId: ben.id } });
+
+  const blocked = await open(ben, `/help/${hers.id}`);
+  await expect(blocked.getByText('Ana is unavailable.')).toBeVisible();
+  await expect(blocked.getByRole('textbox')).toHaveCount(0);
+  await blocked.goto(`/messages/${community.id}/${ana.id}`);
+  await expect(blocked.getByText('Ana is unavailable.')).toBeVisible();
+  await expect(blocked.getByRole('textbox')).toHaveCount(0);
+
+  const blocker = await open(ana, `/help/${his.id}`);
+  await expect(blocker.getByText('You blocked Ben.')).toBeVisible();
+  await press(blocker, 'Unblock');
+  await expect(
+    blocker.getByRole('textbox', { name: 'Write a reply' }),
+  ).toBeVisible();
+});
+
+test('someone removed while away reads why, and keeps what they wrote', async ({
+  community,
+  open,
+}) => {
+  const ana = await community.addMember('Ana');
+  const page = await open(ana, '/help/new');
+  await type(page, 'Title', 'A ladder for Saturday');
+  await networkOf(page).airplaneMode();
+  await press(page, 'Post');
+  await expectScreen(page, 'Help');
+  await community.referent.call('removeMember', {
+    params: { ...community.params, userId: ana.id },
+  });
+
+  await networkOf(page).restore();
+  const notice = page.getByText(`You were removed from ${community.name}`);
+  await expect(notice).toBeVisible();
+  await press(page, '1 item could not be sent');
+  await expect(page.getByText('A ladder for Saturday')).toBeVisible();
+  await expect(
+    page.getByText('You are no longer a member of the community'),
+  ).toBeVisible();
+
+  await page.goto('/');
+  await expect(notice).toBeVisible();
+  await press(page, 'Dismiss');
+  await expect(notice).toBeHidden();
+});
+
+test('a report made offline and refused later is found from any tab', async ({
+  community,
+  open,
+}) => {
+  const ben = await community.addMember('Ben');
+  const { id: requestId } = await ask(ben, community, 'Cheap watches');
+  const page = await open(
+    await community.addMember('Ana'),
+    `/report/help/${requestId}`,
+  );
+  await type(page, 'What is wrong with it?', 'An advert');
+  await networkOf(page).airplaneMode();
+  await press(page, 'Send report');
+  await expectScreen(page, 'Feed');
+  await ben.call('deleteHelp', { params: { requestId } });
+
+  await networkOf(page).restore();
+  await press(page, '1 item could not be sent');
+  await expect(page.getByText('An advert')).toBeVisible();
+  await press(page, 'Discard');
+  await expect(page.getByText('Nothing needs your attention.')).toBeVisible();
+});
+
+test("a report's notification leads a referent to it", async ({
+  community,
+  open,
+}) => {
+  const { id: targetId } = await ask(
+    await community.addMember('Ben'),
+    community,
+    'Cheap watches',
+  );
+  const page = await open(community.referent, '/info');
+  await expect
+    .poll(() => networkOf(page).frames.toApp)
+    .toContainEqual(expect.objectContaining({ type: 'ready' }));
+  const ana = await community.addMember('Ana');
+  await ana.call('createReport', {
+    body: {
+      clientId: randomUUID(),
+      targetType: 'help',
+      targetId,
+      reason: 'An advert',
+    },
+  });
+  await press(page, /Report at Les Tilleuls/);
+  await expect(page.getByText('An advert')).toBeVisible();
+});
+
+test('an alert with no referent says how the community gets one', async ({
+  community,
+  open,
+}) => {
+  const ana = await community.addMember('Ana');
+  const { id } = await ana.call('raiseAlert', leak(community));
+  const page = await open(ana, `/alerts/${id}`);
+  await expect(page.getByText('Water leak').last()).toBeVisible();
+  const advice = page.getByText('Ask whoever runs Doorstep for your building');
+  await expect(advice).toBeHidden();
+  await community.referent.call('removeMember', {
+    params: { ...community.params, userId: community.referent.id },
+  });
+  await expect(advice).toBeVisible();
+});
+
+test('a manager who opens the app sees the alert of another building', async ({
+  server,
+  community,
+  open,
+}) => {
+  const other = await server.createCommunity({ name: 'Les Roses' });
+  await other.addMember(community.referent, { role: 'referent' });
+  await other.referent.call('raiseAlert', leak(other));
+
+  const page = await open(community.referent, '/feed');
+  await press(page, /Les Roses.*1 active alert/);
+  await expectScreen(page, 'Alerts');
+  await expect(page.getByRole('button', { name: /Water leak/ })).toBeVisible();
+});
