@@ -12,10 +12,9 @@ export interface Written {
   isAccepted: boolean;
   /** A refused message leaves its place in the order. */
   wasRefused: boolean;
-  /** When its author first asked to discard it. */
-  discardAskedAt: number | null;
-  /** The same moment, once the app has answered that it is discarded. */
-  discardedAt: number | null;
+  isDiscardAsked: boolean;
+  /** The app has answered that it is discarded. */
+  isDiscarded: boolean;
   isDeleted: boolean;
   clientId: string | null;
 }
@@ -33,8 +32,8 @@ export class Ledger {
       hasPhoto,
       isAccepted: false,
       wasRefused: false,
-      discardAskedAt: null,
-      discardedAt: null,
+      isDiscardAsked: false,
+      isDiscarded: false,
       isDeleted: false,
       clientId: null,
     };

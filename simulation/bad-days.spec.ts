@@ -167,6 +167,60 @@ it('never calls discarded a message that arrived unconfirmed', async () => {
   expect(await world.timeline.finish(verdict)).toBe('delivered');
 });
 
+/** Holds up for a minute the first packet to the server that matches. */
+function stickFirst(phone: Phone, pattern: RegExp) {
+  const seen = { count: 0 };
+  phone.signal.interfere = ({ way, content }) =>
+    way === 'toServer' && pattern.test(content) && seen.count++ === 0
+      ? 60_000
+      : undefined;
+}
+
+const aFalseAlarm = () => ({
+  ...world.community.params,
+  category: 'fire_smoke' as const,
+  audience: 'all' as const,
+  writtenAt: Date.now(),
+});
+
+it('lets no cancelled alert go out, though it was stuck in the network', async () => {
+  const notified = notificationsOn(bensPhone);
+  const { outbox } = anasPhone.tab.services;
+  const { timeline, community } = world;
+  stickFirst(anasPhone, /^POST .*alerts$/);
+  const clientId = await timeline.finish(outbox.add(raiseAlert, aFalseAlarm()));
+  await pass(1000);
+  expect(await timeline.finish(outbox.discard(clientId))).toBe('discarded');
+  await pass(90_000);
+  const { params } = community;
+  expect((await ben.call('listAlerts', { params })).items).toEqual([]);
+  expect(notified).toEqual([]);
+});
+
+it('sends the edit of an alert that was stuck in the network, and never the original', async () => {
+  const { outbox } = anasPhone.tab.services;
+  const { timeline, community } = world;
+  stickFirst(anasPhone, /^POST .*alerts$/);
+  const clientId = await timeline.finish(outbox.add(raiseAlert, aFalseAlarm()));
+  await pass(1000);
+  const milder = { ...aFalseAlarm(), category: 'other' as const };
+  await timeline.finish(outbox.edit(raiseAlert, clientId, milder));
+  await pass(90_000);
+  const { items } = await ben.call('listAlerts', { params: community.params });
+  expect(items.map(alert => alert.category)).toEqual(['other']);
+});
+
+it('delivers no discarded message, though it was stuck in the network', async () => {
+  stickFirst(anasPhone, /"type":"send"/);
+  const clientId = await anaWrites('never mind');
+  await pass(1000);
+  const verdict = anasPhone.tab.services.outbox.discard(clientId);
+  expect(await world.timeline.finish(verdict)).toBe('discarded');
+  await pass(90_000);
+  await openThread(bensPhone, ana);
+  expect(textsOn(bensPhone)).toEqual([]);
+});
+
 it('keeps the order behind a slow photo', async () => {
   anasPhone.signal.interfere = ({ content }) =>
     content.endsWith('/uploads') ? 6000 : undefined;

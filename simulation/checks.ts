@@ -32,15 +32,11 @@ function checkMessage(written: Written, copies: Message[]): void {
   ok(copies.length <= 1, `Doubled: ${text}`);
   ok(!queued || queued.refusal, `Stuck: ${text}`);
   if (!stored) {
-    const isExcused = !written.isAccepted || queued || written.discardAskedAt;
+    const isExcused = !written.isAccepted || queued || written.isDiscardAsked;
     return ok(isExcused, `Lost: ${text}`);
   }
   ok(!queued, `Shown as refused, though it arrived: ${text}`);
-  // Only a copy that was still on its way can arrive in spite of a discard.
-  ok(
-    Date.parse(stored.sentAt) >= (written.discardedAt ?? 0),
-    `Called discarded, though it had arrived: ${text}`,
-  );
+  ok(!written.isDiscarded, `Called discarded, yet it arrived: ${text}`);
   if (!stored.removed)
     ok(Boolean(stored.imageUrl) === written.hasPhoto, `Photo lost: ${text}`);
   else ok(stored.text === null, `Deleted, yet readable: ${text}`);
@@ -69,7 +65,7 @@ export function checkDelivery(
     checkMessage(written, copies);
 
     const sentAt = copies[0]?.sentAt;
-    if (!sentAt || written.wasRefused || written.discardAskedAt) continue;
+    if (!sentAt || written.wasRefused || written.isDiscardAsked) continue;
     const lanes = lastSentAt.get(phone) ?? new Map<string, string>();
     ok(sentAt > (lanes.get(recipientId) ?? ''), `Reordered: ${text}`);
     lastSentAt.set(phone, lanes.set(recipientId, sentAt));

@@ -128,10 +128,9 @@ export const happenings: Record<string, [weight: number, Happening]> = {
       const item = world.dice.pick(outbox.itemsOf(sendMessage).get());
       const written = item && ledger.of(item.payload);
       if (!written) return;
-      written.discardAskedAt ??= world.timeline.now();
+      written.isDiscardAsked = true;
       const believe = (verdict: string): void => {
-        if (verdict === 'discarded')
-          written.discardedAt ??= written.discardAskedAt;
+        written.isDiscarded ||= verdict === 'discarded';
       };
       start(scene, outbox.discard(item.clientId).then(believe));
     },

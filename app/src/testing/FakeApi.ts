@@ -77,6 +77,7 @@ export class FakeApi {
     setPushToken: ({ body }) =>
       (this.user = { ...this.user, pushTokens: [body.token] }),
     getReceipt: () => ({ id: null }),
+    withdraw: () => ({ id: null }),
     upload: () => ({ url: `${apiPrefix}/files/upload`, name: 'photo.jpg' }),
     listRemovals: () => emptyPage,
     countActiveAlerts: () => emptyPage,

@@ -183,4 +183,13 @@ export const accountRoutes = defineRoutes({
     summary: 'The id of what you stored under a clientId, or null',
     response: out.record({ id: out.stringOrNull }),
   },
+  withdraw: {
+    method: 'POST',
+    path: '/me/withdrawals',
+    auth: 'session',
+    summary:
+      'The id of what you stored under a clientId. If null, that clientId is refused from now on',
+    body: field.input({ clientId: field.clientId() }),
+    response: out.record({ id: out.stringOrNull }),
+  },
 });

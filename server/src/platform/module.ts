@@ -40,6 +40,8 @@ export interface Module {
     userId: string,
     clientId: string,
   ): Promise<string | undefined>;
+  /** Bars a `clientId` from records that are stored without `claimClientId`. */
+  withdraw?(tx: Tx, userId: string, clientId: string): Promise<void>;
   /** Sections of the person's download, such as `{ helpRequests: […] }`. */
   exportUser?(ctx: Context, userId: string): Promise<Record<string, unknown>>;
   /** Their `users` row stays, emptied. Their uploads go: clear those URLs. */

@@ -34,12 +34,15 @@ export class Courier<Services extends OutboxHost> {
     });
   }
 
-  /** Asks the server about an item whose answer never came, and removes it if it arrived. */
+  /**
+   * Withdraws an item whose answer never came, so that a copy still in the
+   * network is refused. Removes the item if it had arrived already.
+   */
   async settleIfArrived(item: StoredItem): Promise<boolean> {
     if (!item.mayHaveArrived) return false;
     const { clientId } = item;
     const { api, resync } = this.services();
-    const receipt = await api.call('getReceipt', { params: { clientId } });
+    const receipt = await api.call('withdraw', { body: { clientId } });
     if (receipt.id === null) return false;
     this.onOutcome(clientId, { state: 'sent' });
     await this.store.remove(clientId);
@@ -99,9 +102,12 @@ export class Courier<Services extends OutboxHost> {
     const inDoubt = isRefusal ? item : (this.store.get(item.clientId) ?? item);
     if (await this.settleIfArrived(inDoubt)) return;
 
-    const { code, message, fields } = isRefusal
-      ? error
-      : api.failure('internal');
+    const failure = isRefusal ? error : api.failure('internal');
+    // An edit or another tab withdrew it, and did not get to store that.
+    const wasWithdrawn = failure.code === 'client_id_reused';
+    const { code, message, fields } = wasWithdrawn
+      ? api.failure('withdrawn')
+      : failure;
     const refusal = {
       code,
       message: Object.values(fields ?? {})[0] ?? message,
@@ -112,6 +118,7 @@ export class Courier<Services extends OutboxHost> {
     await this.store.update(item.clientId, {
       refusal,
       mayHaveArrived: false,
+      isWithdrawn: wasWithdrawn || inDoubt.mayHaveArrived,
       uploaded: null,
     });
   }

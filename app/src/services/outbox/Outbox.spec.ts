@@ -112,7 +112,7 @@ describe('sending', () => {
     send
       .mockRejectedValueOnce(timeout)
       .mockRejectedValueOnce(refusal('not_found'));
-    world.api.answer({ getReceipt: () => ({ id: 'record' }) });
+    world.api.answer({ withdraw: () => ({ id: 'record' }) });
     await outbox.add(note, 'a');
     await pass(500);
     expect(states()).toEqual([]);
@@ -208,7 +208,7 @@ describe('a full device', () => {
 describe('changing your mind', () => {
   async function afterALostAnswer(receipt: string | null) {
     const started = await start();
-    started.world.api.answer({ getReceipt: () => ({ id: receipt }) });
+    started.world.api.answer({ withdraw: () => ({ id: receipt }) });
     send.mockRejectedValueOnce(timeout);
     const clientId = await started.outbox.add(note, 'a');
     await pass(0);
@@ -228,7 +228,7 @@ describe('changing your mind', () => {
     expect(send.mock.calls.map(([delivery]) => delivery)).toMatchObject([
       { payload: 'a better', uploaded: null },
     ]);
-    expect(world.api.callsTo('getReceipt')).toEqual([]);
+    expect(world.api.callsTo('withdraw')).toEqual([]);
   });
 
   test.each([
@@ -248,6 +248,50 @@ describe('changing your mind', () => {
     const { outbox, clientId } = await afterALostAnswer('record');
     expect(await outbox.edit(note, clientId, 'a better')).toBe('delivered');
     await pass(60_000);
+    expect(sent()).toEqual(['a']);
+  });
+
+  test('an edit of what was withdrawn goes under a new clientId, with its photo', async () => {
+    const { outbox, world, app, storage } = await start();
+    send.mockRejectedValueOnce(timeout).mockRejectedValueOnce(timeout);
+    const clientId = await outbox.add(note, 'a', { attachment: photo });
+    await pass(0);
+    expect(await outbox.edit(note, clientId, 'a better')).toBe('edited');
+    await pass(0);
+    const [item, ...others] = outbox.items.get();
+    expect(item).toMatchObject({ payload: 'a better', attachment: photo });
+    expect(item!.clientId).not.toBe(clientId);
+    expect(others).toEqual([]);
+
+    app.quit();
+    await startServices(world, modules);
+    expect(send.mock.lastCall![0].clientId).toBe(item!.clientId);
+    expect(await storage.kept.entries('outbox/')).toEqual([]);
+  });
+
+  test.each([
+    ['a refusal after a lost answer', timeout, refusal('forbidden')],
+    ['a withdrawal that was not stored', refusal('client_id_reused')],
+  ])('Retry takes a new clientId after %s', async (_cause, ...failures) => {
+    const { outbox, states } = await start();
+    failures.forEach(failure => send.mockRejectedValueOnce(failure));
+    const clientId = await outbox.add(note, 'a');
+    await pass(60_000);
+    expect(outbox.items.get()[0]!.refusal!.message).not.toMatch(/clientId/);
+    await Promise.all([outbox.retry(clientId), outbox.retry(clientId)]);
+    await pass(0);
+    expect(sent()).toHaveLength(failures.length + 1);
+    expect(send.mock.lastCall![0].clientId).not.toBe(clientId);
+    expect(states()).toEqual([]);
+  });
+
+  test('an app killed while it asks does not send what was being discarded', async () => {
+    const { outbox, clientId, world, app } = await afterALostAnswer(null);
+    world.api.answer({ withdraw: () => new Promise(() => {}) });
+    void outbox.discard(clientId);
+    await pass(0);
+    app.quit();
+    await startServices(world, modules);
     expect(sent()).toEqual(['a']);
   });
 

@@ -135,10 +135,8 @@ export class Outbox<Services extends OutboxHost> {
 
   /** Puts a refused item back, at the end of its lane. */
   retry = async (clientId: string): Promise<void> => {
-    if (this.store.get(clientId)?.refusal) {
-      const order = this.store.nextOrder();
-      await this.store.update(clientId, { refusal: null, order });
-    }
+    const item = this.store.get(clientId);
+    if (item?.refusal) await this.store.update(clientId, this.afresh(item));
     this.lanes.wake();
   };
 
@@ -148,11 +146,13 @@ export class Outbox<Services extends OutboxHost> {
    */
   discard = (clientId: string): Promise<'discarded' | 'delivered' | 'asking'> =>
     this.recall(clientId, 'discard', async item => {
+      if (item.mayHaveArrived) {
+        await this.store.update(clientId, { isCancelling: true });
+      }
       try {
         if (await this.courier.settleIfArrived(item)) return 'delivered';
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
-        await this.store.update(clientId, { isCancelling: true });
         return 'asking';
       }
       await this.store.remove(clientId);
@@ -175,10 +175,7 @@ export class Outbox<Services extends OutboxHost> {
         ...item,
         payload,
         ...(!isSameFile && this.attaching(attachment)),
-        order: item.refusal ? this.store.nextOrder() : item.order,
-        mayHaveArrived: false,
-        isCancelling: false,
-        refusal: null,
+        ...this.afresh(item),
       };
       await this.save(edited, isSameFile ? null : attachment);
       return 'edited';
@@ -194,6 +191,21 @@ export class Outbox<Services extends OutboxHost> {
 
   isQuiet(item: OutboxItem): boolean {
     return this.kinds.get(item.kind)?.quiet ?? false;
+  }
+
+  /** What changes in an item that is known not to have arrived, to send it again. */
+  private afresh(item: StoredItem): Partial<StoredItem> {
+    return {
+      ...((item.isWithdrawn || item.mayHaveArrived) && {
+        clientId: this.device.uuid(),
+        firstId: item.firstId ?? item.clientId,
+      }),
+      order: item.refusal ? this.store.nextOrder() : item.order,
+      mayHaveArrived: false,
+      isWithdrawn: false,
+      isCancelling: false,
+      refusal: null,
+    };
   }
 
   private attaching(

@@ -4,6 +4,9 @@ import type { StoredItem } from './types';
 
 const PREFIX = 'outbox/';
 
+const keyOf = (item: StoredItem): string =>
+  PREFIX + (item.firstId ?? item.clientId);
+
 interface Entry {
   item: StoredItem;
   text: string;
@@ -50,12 +53,9 @@ export class OutboxStore {
     return this.inTurn(async () => {
       const entries = new Map<string, Entry>();
       for (const [key, text] of await this.storage.kept.entries(PREFIX)) {
-        const clientId = key.slice(PREFIX.length);
-        const known = this.entries.get(clientId);
-        entries.set(
-          clientId,
-          known?.text === text ? known : await this.toEntry(text),
-        );
+        const known = this.entries.get(key.slice(PREFIX.length));
+        const entry = known?.text === text ? known : await this.toEntry(text);
+        entries.set(entry.item.clientId, entry);
       }
       this.entries = entries;
     });
@@ -78,7 +78,7 @@ export class OutboxStore {
     return this.inTurn(async () => {
       const item = this.get(clientId);
       if (!item) return;
-      await this.storage.kept.remove(PREFIX + clientId);
+      await this.storage.kept.remove(keyOf(item));
       this.entries.delete(clientId);
       this.device.tabs.announce('outbox');
       await this.dropAttachment(item);
@@ -96,19 +96,23 @@ export class OutboxStore {
   ): Promise<void> {
     const { attachments, kept } = this.storage;
     const text = JSON.stringify(item);
-    const former = this.get(item.clientId);
+    const former = item.firstId
+      ? this.all().find(other => keyOf(other) === keyOf(item))
+      : this.get(item.clientId);
     await this.makingRoom(async () => {
       try {
         if (file && item.attachment) {
           await attachments.put(item.attachment.key, file);
         }
-        await kept.set(PREFIX + item.clientId, text);
+        await kept.set(keyOf(item), text);
       } catch (error) {
         if (file) await this.dropAttachment(item);
         throw error;
       }
     });
-    this.entries.set(item.clientId, await this.toEntry(text));
+    const entry = await this.toEntry(text);
+    if (former) this.entries.delete(former.clientId);
+    this.entries.set(item.clientId, entry);
     this.device.tabs.announce('outbox');
     if (former?.attachment?.key !== item.attachment?.key) {
       await this.dropAttachment(former);

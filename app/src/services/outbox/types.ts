@@ -86,6 +86,10 @@ export interface StoredItem {
   attachment: { key: string; name: string; mimeType: string } | null;
   uploaded: Upload | null;
   mayHaveArrived: boolean;
+  /** The server refuses its `clientId`, so it needs a new one to be sent again. */
+  isWithdrawn?: boolean;
+  /** Once it has had a new `clientId`: the first, under which it stays stored. */
+  firstId?: string;
   isCancelling: boolean;
   refusal: Reason | null;
 }

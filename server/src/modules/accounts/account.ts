@@ -76,15 +76,3 @@ export async function exportAccount(
   }
   return sections;
 }
-
-export async function findReceipt(
-  ctx: Context,
-  userId: string,
-  clientId: string,
-): Promise<string | null> {
-  for (const module of ctx.modules) {
-    const id = await module.findReceipt?.(ctx, userId, clientId);
-    if (id) return id;
-  }
-  return null;
-}

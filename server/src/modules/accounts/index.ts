@@ -9,6 +9,7 @@ export { type AttemptLimit, openAttempts } from './attempts';
 export { createRecoveryLink, RECOVERY_LIFE_HOURS } from './links';
 export { hashNewPassword } from './passwords';
 export { loadPeople, loadPerson, toPerson } from './people';
+export { claimClientId } from './receipts';
 export { authenticate, startSession } from './sessions';
 export {
   accessAccount,

@@ -1,11 +1,7 @@
 import type { RouteHandlers } from '../../platform/http/handlers';
-import {
-  deleteAccount,
-  exportAccount,
-  findReceipt,
-  updateProfile,
-} from './account';
+import { deleteAccount, exportAccount, updateProfile } from './account';
 import { mailLink } from './links';
+import { findReceipt, withdrawClientId } from './receipts';
 import { endSessions, setPushToken } from './sessions';
 import {
   changePassword,
@@ -70,5 +66,9 @@ export const routes: RouteHandlers = {
 
   getReceipt: async (ctx, { userId, params }) => ({
     id: await findReceipt(ctx, userId, params.clientId),
+  }),
+
+  withdraw: async (ctx, { userId, body }) => ({
+    id: await withdrawClientId(ctx, userId, body.clientId),
   }),
 };

@@ -3,6 +3,7 @@ import { HOUR, SECOND } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
+import { claimClientId } from '../accounts';
 import { accessCommunity } from '../communities';
 import { attachFile } from '../files';
 import { notify } from '../notifications';
@@ -23,6 +24,7 @@ export function raiseAlert(
     const stored = await findByClientId(tx, authorId, clientId);
     if (stored?.communityId === communityId)
       return presentAlert(ctx, tx, stored);
+    await claimClientId(tx, authorId, clientId);
 
     if (audience === 'referent' && community.referentCount === 0)
       throw new Refusal('no_referent');

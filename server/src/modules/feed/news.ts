@@ -8,6 +8,7 @@ import type { Context } from '../../platform/context';
 import type { Db, Tx } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
+import { claimClientId } from '../accounts';
 import {
   accessAsReferent,
   announceChange,
@@ -69,6 +70,7 @@ export function postNews(
         throw new Refusal('client_id_reused');
       return toDetail(tx, { item: stored, community });
     }
+    await claimClientId(tx, userId, input.clientId);
     const id = newId();
     await attachFile(
       ctx,

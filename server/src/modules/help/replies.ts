@@ -3,6 +3,7 @@ import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
+import { claimClientId } from '../accounts';
 import { refuseIfBlocked } from '../directory';
 import { accessReply, accessRequest } from './access';
 import { checkAllowance } from './allowance';
@@ -35,6 +36,7 @@ export async function createReply(
   if (request.status === 'resolved') throw new Refusal('request_resolved');
   await refuseIfBlocked(tx, authorId, request.authorId);
   await checkAllowance(ctx, tx, 'helpReplies', authorId);
+  await claimClientId(tx, authorId, clientId);
 
   const createdAt = stampAfter(ctx, request.changedAt);
   const toOwnRequest = authorId === request.authorId;

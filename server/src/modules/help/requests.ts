@@ -3,6 +3,7 @@ import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import { invalidField, Refusal } from '../../platform/refusal';
+import { claimClientId } from '../accounts';
 import { accessCommunity, lockCommunity } from '../communities';
 import { attachFile, detachFiles } from '../files';
 import { accessOwnRequest, accessRequest, findReply } from './access';
@@ -31,6 +32,7 @@ export async function createRequest(
   if (stored && stored.communityId !== communityId)
     throw new Refusal('client_id_reused');
   if (stored) return stored;
+  await claimClientId(tx, authorId, input.clientId);
   await checkAllowance(ctx, tx, 'helpRequests', authorId);
 
   const latest = await requests

@@ -8,6 +8,7 @@ import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
+import { claimClientId } from '../accounts';
 import { accessAsReferent, announceChange } from '../communities';
 import { attachFile, describeFile } from '../files';
 import { forgetAccessCodes } from '../notifications';
@@ -76,6 +77,7 @@ export function addEntry(
     await accessAsReferent(tx, userId, communityId);
     const stored = await findByClientId(tx, userId, clientId);
     if (!stored) {
+      await claimClientId(tx, userId, clientId);
       const identity: Identity = {
         id: newId(),
         communityId,

@@ -3,6 +3,7 @@ import type { Module } from '../../platform/module';
 import { findReadableMessage } from './access';
 import { announceProfile, announceStanding, exportMessages } from './people';
 import { messageRateOf } from './rate';
+import { findReceipt, withdraw } from './receipts';
 import { erasePhotos, hideMessage } from './removal';
 import { messageRoutes } from './routes';
 import { addSamples } from './samples';
@@ -33,15 +34,8 @@ export const messagesModule: Module = {
     },
   },
 
-  async findReceipt(ctx, userId, clientId) {
-    const message = await ctx.db
-      .selectFrom('messages')
-      .select('id')
-      .where('clientId', '=', clientId)
-      .where('senderId', '=', userId)
-      .executeTakeFirst();
-    return message?.id;
-  },
+  findReceipt,
+  withdraw,
 
   async exportUser(ctx, userId) {
     return { messages: await exportMessages(ctx.db, userId) };

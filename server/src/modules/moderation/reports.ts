@@ -9,6 +9,7 @@ import type { Tx } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import { describeRecord, hideRecord } from '../../platform/records';
 import { Refusal } from '../../platform/refusal';
+import { claimClientId } from '../accounts';
 import { detachFiles, shareFile } from '../files';
 import type { ReportRow } from './access';
 import { notifyOfReport } from './notices';
@@ -37,6 +38,7 @@ export function fileReport(
       id: targetId,
     });
     if (!target) throw new Refusal('not_found');
+    await claimClientId(tx, reporterId, clientId);
 
     const { communityId, authorId, title, text, photoUrl } = target;
     const report = await tx

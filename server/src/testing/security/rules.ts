@@ -189,6 +189,10 @@ export const rules: Record<RouteName, Rule | Rule[]> = {
     anyAccount,
     at(scene => ({ clientId: scene.request.clientId })),
   ),
+  withdraw: rule(
+    anyAccount,
+    at(nowhere, ({ request }) => ({ clientId: request.clientId })),
+  ),
   upload: rule(anyAccount, withPhoto),
   getFile: rule(
     anyMember,

@@ -1,6 +1,7 @@
 import type { Migration } from '../columns';
 import { createAccounts } from './accounts';
 import { createAlerts } from './alerts';
+import { createClaims } from './claims';
 import { createCommunities } from './communities';
 import { createDirectory } from './directory';
 import { createEditor } from './editor';
@@ -30,4 +31,5 @@ export const migrations: Record<string, Migration> = {
   alerts: createAlerts,
   moderation: createModeration,
   messages: createMessages,
+  claims: createClaims,
 };

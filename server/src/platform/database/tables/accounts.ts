@@ -32,6 +32,8 @@ export interface AccountTables {
     guesses: number;
     expiresAt: number;
   };
+  /** Each clientId that a record has taken, or that its author has withdrawn. */
+  claims: { userId: string; clientId: string; withdrawn: Flag };
   /** What a limit counts, such as the wrong passwords for one address. */
   attempts: { key: string; times: string; expiresAt: number };
 }
