@@ -115,7 +115,7 @@ test.describe('with mail', () => {
     expect(more).toEqual([]);
     expect(mail!.text).not.toContain('Private');
 
-    const page = await open(null, /\/unsubscribe\?\S+/.exec(mail!.text)![0]);
+    const page = await open(null, /\/unsubscribe#\S+/.exec(mail!.text)![0]);
     const turnOff = page.getByRole('button', { name: 'Turn off' });
     await expect(turnOff).toBeVisible();
     expect(await toggle()).toBe(true);

@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   useEffect,
+  useLayoutEffect,
   useMemo,
   useState,
   type ComponentType,
@@ -15,6 +16,7 @@ import type { ScreenName, ScreenParams } from '~/common/routes';
 import { useReducedMotion, useSheets } from '~/common/ui';
 import { PushNotices } from '~/modules/notifications';
 import { useServices, useSession } from '~/services';
+import { dropFragment } from './addressFragment';
 import { Layer, layerOptions } from './layers';
 import { linkingFor, routeForPath, stateForPath } from './links';
 import { openPath } from './openPath';
@@ -55,6 +57,10 @@ export function StageNavigator({
     const waiting = readWaitingLink(device.preferences);
     return waiting && routeForPath(waiting, stage) ? waiting : '/';
   });
+
+  useLayoutEffect(() => {
+    if (!atLaunch) dropFragment();
+  }, [atLaunch]);
 
   useEffect(() => {
     if (firstPath && firstPath !== '/') forgetWaitingLink(device.preferences);

@@ -61,3 +61,22 @@ test('a link cannot supply a name or a quote', () => {
     aboutId: '7',
   });
 });
+
+test.each(['/link#token=t', '/link?token=t', '/link?community=#token=t'])(
+  '%s gives its token to the screen',
+  link => {
+    expect(stateForPath(link, 'signedOut').routes[1]).toMatchObject({
+      name: 'RedeemLink',
+      params: { token: 't' },
+    });
+  },
+);
+
+test('what lets someone in is written after the #', () => {
+  const { getPathFromState, config } = linkingFor('member', 'https://x.test');
+  expect(
+    ['/link?token=t', '/join#code=AB3D7KMQ'].map(link =>
+      getPathFromState?.(stateForPath(link, 'signedOut'), config),
+    ),
+  ).toEqual(['/link#token=t', '/welcome#next=%2Fjoin%3Fcode%3DAB3D7KMQ']);
+});

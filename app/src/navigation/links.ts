@@ -6,11 +6,13 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 import type { ScreenName, ScreenParams } from '~/common/routes';
+import { currentFragment } from './addressFragment';
 import {
   homes,
   isOpenTo,
   places,
   queryParams,
+  secretParams,
   tabPaths,
   type Stage,
 } from './places';
@@ -26,23 +28,34 @@ const screens = {
 };
 const config = { screens };
 
-/**
- * An address ends up in history and in a proxy's log, and anyone can write
- * one. So names and typed text neither go into it nor are read from it.
- */
-function withPublicParams(path: string): string {
-  const [place = '', ...query] = path.split('?');
-  const kept = query
-    .join('?')
-    .split('&')
-    .filter(pair => queryParams.some(name => pair.startsWith(`${name}=`)));
-  return kept.length > 0 ? `${place}?${kept.join('&')}` : place;
+const placeOf = (path: string): string => path.replace(/[?#].*/, '');
+
+/** The named params of a path's query and fragment, behind `mark`. */
+function paramsOf(path: string, names: string[], mark: '?' | '#'): string {
+  const pairs = path
+    .slice(placeOf(path).length + 1)
+    .split(/[&#]/)
+    .filter(pair => names.some(name => pair.startsWith(`${name}=`)));
+  return pairs.length > 0 ? mark + pairs.join('&') : '';
+}
+
+/** Anyone can write an address, so names and typed text are not read from it. */
+function withKnownParams(path: string): string {
+  return placeOf(path) + paramsOf(path, [...queryParams, ...secretParams], '?');
+}
+
+/** A reload sends the query to the server and its proxy, but never the fragment. */
+function addressOf(path: string): string {
+  const fragment = currentFragment() ? '' : paramsOf(path, secretParams, '#');
+  return placeOf(path) + paramsOf(path, queryParams, '?') + fragment;
 }
 
 function parse(path: string): LinkRoute | undefined {
   try {
-    return getStateFromPath<ScreenParams>(withPublicParams(path), config)
+    const route = getStateFromPath<ScreenParams>(withKnownParams(path), config)
       ?.routes[0] as LinkRoute | undefined;
+    // With its `path`, the route would put that back in the address bar.
+    return route && { ...route, path: undefined };
   } catch {
     // A link cut in the middle of a percent escape.
     return undefined;
@@ -69,9 +82,7 @@ export function stateForPath(path: string, stage: Stage): LinkState {
         {
           name,
           params:
-            stage === 'signedOut'
-              ? { next: withPublicParams(path) }
-              : undefined,
+            stage === 'signedOut' ? { next: withKnownParams(path) } : undefined,
         },
       ],
     };
@@ -93,8 +104,8 @@ export function linkingFor(
   return {
     prefixes: ['doorstep://', serverUrl],
     config: { screens, initialRouteName: homes[stage] },
-    getStateFromPath: path => stateForPath(path, stage),
+    getStateFromPath: path => stateForPath(path + currentFragment(), stage),
     getPathFromState: (state, options) =>
-      withPublicParams(getPathFromState(state, options)),
+      addressOf(getPathFromState(state, options)),
   };
 }

@@ -78,16 +78,16 @@ export const queryParams = [
   'aboutId',
   'aboutType',
   'clientId',
-  'code',
   'community',
   'communityId',
   'entryId',
   'itemId',
-  'next',
   'purpose',
   'section',
-  'token',
 ];
+
+/** These let someone in, so they go after the `#`, which no server's log sees. They are read after a `?` too. */
+export const secretParams = ['code', 'next', 'token'];
 
 export const homes = {
   signedOut: 'Welcome',

@@ -21,7 +21,7 @@ describe('signing in by mail', () => {
   test('a link creates the account, and works once', async () => {
     const email = newAddress();
     const { link, token } = await askForMail(email);
-    expect(link).toBe(`https://doorstep.example/link?token=${token}`);
+    expect(link).toBe(`https://doorstep.example/link#token=${token}`);
     const { user } = await visitor.call('redeemLink', { body: { token } });
     expect(user).toMatchObject({
       email,
@@ -46,7 +46,7 @@ describe('signing in by mail', () => {
   test('a mail scanner that opens the link spends nothing', async () => {
     const { token } = await askForMail(newAddress());
     for (const method of ['HEAD', 'GET'])
-      await visitor.fetch(`/link?token=${token}`, { method });
+      await visitor.fetch(`/link#token=${token}`, { method });
     await visitor.call('redeemLink', { body: { token } });
     expect(server.logs.join('')).not.toContain(token);
   });
@@ -197,7 +197,7 @@ test('a new password ends other sessions and links, and lifts the bar on guesses
     await visitor.refusal('signIn', { body: { email, password } });
   const earlier = await askForMail(email);
   const { link, token } = await askForMail(email, 'password');
-  expect(link).toContain('/password?token=');
+  expect(link).toContain('/password#token=');
 
   const signedIn = await visitor.call('resetPassword', {
     body: { token, password },
@@ -234,7 +234,7 @@ describe('an unproven address', () => {
     const other = await server.createPerson('Otto', { emailConfirmed: false });
     await owner.call('requestConfirmation');
     const { link, token } = await server.mailbox.next(owner.email);
-    expect(link).toContain('/confirm?token=');
+    expect(link).toContain('/confirm#token=');
     await visitor.refusal('redeemLink', { body: { token } });
     await other.refusal('confirmEmail', { body: { token } });
     expect(

@@ -55,7 +55,8 @@ async function storeLink(
     .insertInto('mailedLinks')
     .values({ ...link, id: hashSecret(token), guesses: 0 })
     .execute();
-  return `${ctx.publicUrl}${PAGES[link.purpose]}?token=${token}`;
+  // A browser keeps the fragment to itself, so no proxy can log it.
+  return `${ctx.publicUrl}${PAGES[link.purpose]}#token=${token}`;
 }
 
 export async function mailLink(

@@ -218,7 +218,7 @@ describe('mail', () => {
     await pass(MINUTE);
     await pass(7 * HOUR);
     const [, next, ...more] = server.mailbox.to(ben.email);
-    expect(next?.text).toMatch(/Ana: “Saw”[^]*unsubscribe\?token=/);
+    expect(next?.text).toMatch(/Ana: “Saw”[^]*unsubscribe#token=/);
     expect(next?.text).not.toContain('Drill');
     expect(more).toEqual([]);
   });

@@ -158,7 +158,7 @@ it("turns one toggle off by a mail's link, until that expires", async () => {
   const ana = await home.addMember('Ana');
   await mail(ana);
   const { text } = await server.mailbox.next(ana.email);
-  const body = { token: /\/unsubscribe\?token=(\S+)/.exec(text)?.[1] ?? '' };
+  const body = { token: /\/unsubscribe#token=(\S+)/.exec(text)?.[1] ?? '' };
   await server.client().call('unsubscribe', { body });
   await server.client().call('unsubscribe', { body });
   expect(

@@ -21,7 +21,7 @@ export async function issueUnsubscribeLinks(
   const expiresAt = ctx.clock.now() + LINK_LIFE_MS;
   const rows = userIds.map(userId => {
     const token = newSecret();
-    links.set(userId, `${ctx.publicUrl}/unsubscribe?token=${token}`);
+    links.set(userId, `${ctx.publicUrl}/unsubscribe#token=${token}`);
     return { id: hashSecret(token), userId, communityId, toggle, expiresAt };
   });
   await insertRows(tx, 'unsubscribeLinks', rows).execute();

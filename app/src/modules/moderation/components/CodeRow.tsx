@@ -40,7 +40,7 @@ export function CodeRow({
 
   const copy = useCopyText();
   const share = useAttempt(async () => {
-    const link = api.urlOf(`/join?code=${code}`);
+    const link = api.urlOf(`/join#code=${code}`);
     const result = await shareText(
       t('codes.invitation', { community: community.name, code, link }),
     );
