@@ -11,7 +11,7 @@ export interface Table {
 }
 
 /** They describe the installation, and are not its data. */
-const NOT_DATA = ['migrations', 'jobs', 'relayedEvents'];
+const NOT_DATA = ['migrations', 'jobs', 'eventChannel', 'relayedEvents'];
 
 const PAGE_ROWS = 500;
 

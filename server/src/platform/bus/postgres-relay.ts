@@ -16,8 +16,11 @@ const QUERY_TIMEOUT_MS = 5000;
 const GAP: BusEvent = ['gap', null];
 const isFrame = ([topic]: BusEvent): boolean => topic === 'frame';
 
-/** Channels span the database, which several installations may share. */
-const CHANNEL = `'doorstep_' || md5(current_schema())`;
+/**
+ * Any role that can connect to the database may listen and notify on any
+ * channel. So its name is random, and known only to whoever reads our tables.
+ */
+const CHANNEL = `(select name from "eventChannel")`;
 
 /**
  * Events cross by LISTEN/NOTIFY, which keeps nothing for later. So wherever one

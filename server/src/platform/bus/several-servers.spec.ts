@@ -1,5 +1,15 @@
+import { once } from 'node:events';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import pg from 'pg';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import {
   postgresUrl,
   startTestServer,
@@ -63,6 +73,29 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
     }
   });
 
+  test('their channel is one that no other role on the database can guess or look up', async () => {
+    const channelOf = async ({ ctx }: TestServer) =>
+      (await ctx.db.selectFrom('eventChannel').selectAll().execute())[0]!.name;
+    const channel = await channelOf(one);
+    const other = await startTestServer();
+    expect(await channelOf(other)).not.toBe(channel);
+    await other.close();
+
+    const client = new pg.Client(one.env.DATABASE_URL);
+    await client.connect();
+    onTestFinished(() => client.end());
+    await client.query(`listen ${channel}`);
+    await once(client, 'notification');
+    await client.query('begin');
+    const stranger = `stranger_${process.pid}`;
+    await client.query(`create role ${stranger}; set role ${stranger}`);
+    const { rows } = await client.query('select query from pg_stat_activity');
+    expect(JSON.stringify(rows)).not.toContain(channel);
+    await expect(
+      client.query('select name from "eventChannel"'),
+    ).rejects.toThrow();
+  });
+
   test('a sign-out holds on both', async () => {
     const { bob, there } = await pair();
     await bob.call('signOut');
@@ -118,7 +151,7 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
   test('a server that loses its listening connection trusts no cache, then makes its apps catch up', async () => {
     const { ana, bob, here, there } = await pair();
     await sql`select pg_terminate_backend(pid) from pg_stat_activity
-      where query = 'listen doorstep_' || md5(current_schema())`.execute(
+      where query = 'listen ' || (select name from "eventChannel")`.execute(
       one.ctx.db,
     );
     await vi.waitFor(

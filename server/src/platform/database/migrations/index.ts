@@ -5,6 +5,7 @@ import { createClaims } from './claims';
 import { createCommunities } from './communities';
 import { createDirectory } from './directory';
 import { createEditor } from './editor';
+import { createEventChannel } from './event-channel';
 import { createFeed } from './feed';
 import { createFiles } from './files';
 import { createHelp } from './help';
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   moderation: createModeration,
   messages: createMessages,
   claims: createClaims,
+  eventChannel: createEventChannel,
 };

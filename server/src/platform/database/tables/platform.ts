@@ -11,5 +11,7 @@ export interface PlatformTables {
     dueAt: number;
     expiresAt: number;
   };
+  /** One row: the secret name under which servers pass events. */
+  eventChannel: { name: string };
   relayedEvents: { id: string; event: string };
 }
