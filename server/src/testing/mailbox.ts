@@ -18,8 +18,8 @@ export interface CaughtMail {
 
 /** A real SMTP server on loopback, which keeps what it receives. */
 export class Mailbox {
-  /** While set, each recipient is refused with this status, such as 451. */
-  refuseWith: number | null = null;
+  /** While set, each recipient is refused with this answer, such as "451 Later". */
+  refuseWith: string | null = null;
   readonly #mails = new Arrivals<CaughtMail>();
   readonly #server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -29,7 +29,9 @@ export class Mailbox {
       done(
         this.refuseWith === null
           ? null
-          : Object.assign(new Error('No'), { responseCode: this.refuseWith }),
+          : Object.assign(new Error(this.refuseWith.slice(4)), {
+              responseCode: parseInt(this.refuseWith),
+            }),
       ),
     onData: (stream, { envelope }, done) => {
       simpleParser(stream).then(({ subject = '', text = '', headerLines }) => {

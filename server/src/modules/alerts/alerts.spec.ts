@@ -249,7 +249,7 @@ describe('raising an alert', () => {
   it('reaches 5,000 members with as few reads as it reaches three', async () => {
     const alone = await startTestServer({ mail: true });
     try {
-      alone.mailbox.refuseWith = 451;
+      alone.mailbox.refuseWith = '451 Later';
       const home = await alone.createCommunity();
       const ana = await home.addMember('Ana');
       const { db } = alone.ctx;

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-import { afterAll, expect, test } from 'vitest';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { HOUR, MINUTE, postgresUrl, startTestServer } from '../../testing';
 import { freePort } from '../../testing/process';
 import type { QueuedMail } from './queue';
+import { smtpTransport } from './transport';
 
 const server = await startTestServer({ mail: true });
 afterAll(() => server.close());
@@ -21,8 +24,8 @@ async function enqueue(...mails: QueuedMail[]) {
   await server.ctx.mail.flush();
 }
 
-async function whileRefusing(status: number, ...mails: QueuedMail[]) {
-  mailbox.refuseWith = status;
+async function whileRefusing(answer: string, ...mails: QueuedMail[]) {
+  mailbox.refuseWith = answer;
   await enqueue(...mails);
   mailbox.refuseWith = null;
 }
@@ -38,7 +41,7 @@ test('a mail whose transaction is undone is never sent', async () => {
 });
 
 test('a mail that fails is sent later, once, after a restart too', async () => {
-  await whileRefusing(451, letter('later@example.org'));
+  await whileRefusing('451 Later', letter('later@example.org'));
   await server.restart();
   expect(mailbox.to('later@example.org')).toEqual([]);
   for (let hours = 0; hours < 2; hours++) {
@@ -51,10 +54,11 @@ test('a mail that fails is sent later, once, after a restart too', async () => {
 
 test('one that has expired, or whose recipient does not exist, is dropped', async () => {
   await whileRefusing(
-    451,
+    '451 Later',
     letter('stale@example.org', { expiresAt: server.clock.now() + MINUTE }),
   );
-  await whileRefusing(550, letter('nobody@example.org'));
+  for (const answer of ['550 Unknown user', '550 5.1.1 Unknown user'])
+    await whileRefusing(answer, letter('nobody@example.org'));
   server.clock.advance(HOUR);
   await server.runJobs();
   expect([
@@ -64,6 +68,50 @@ test('one that has expired, or whose recipient does not exist, is dropped', asyn
   expect(
     await server.ctx.db.selectFrom('mailQueue').select('id').execute(),
   ).toEqual([]);
+});
+
+test.each([
+  '554 5.7.1 Relay access denied',
+  '553 5.7.1 Sender address rejected: not owned by user',
+  '550 5.1.8 Sender address rejected: Domain not found',
+  '550 5.4.5 Daily sending limit exceeded',
+  '550 relay not permitted',
+  '552 Too many recipients',
+])('a mail refused with "%s" waits until the host mends that', async answer => {
+  const address = `${randomUUID()}@example.org`;
+  await whileRefusing(answer, letter(address));
+  server.clock.advance(HOUR);
+  await server.runJobs();
+  expect(mailbox.to(address)).toHaveLength(1);
+});
+
+test('a password is not sent without TLS, unless the host says so', async () => {
+  const passwords: string[] = [];
+  const plain = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    allowInsecureAuth: true,
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onAuth({ password }, _session, done) {
+      passwords.push(password!);
+      done(null, { user: 'me' });
+    },
+  });
+  onTestFinished(() => plain.close());
+  const port = await freePort();
+  await once(plain.listen(port, '127.0.0.1'), 'listening');
+  async function send(query: string) {
+    const url = `smtp://me:p%40ss@127.0.0.1:${port}${query}`;
+    const transport = smtpTransport(url, 'doorstep@example.org');
+    await transport
+      .send(letter('ana@example.org'), 'id')
+      .finally(transport.close);
+  }
+
+  await expect(send('')).rejects.toThrow('STARTTLS');
+  expect(passwords).toEqual([]);
+  await send('?requireTLS=false');
+  expect(passwords).toEqual(['p@ss']);
 });
 
 test('an alert overtakes sign-in links, which overtake the rest', async () => {
@@ -136,7 +184,7 @@ test('a mail server that is down is not tried with the whole queue', async () =>
 test.runIf(postgresUrl)('two servers send each mail once', async () => {
   const peer = await server.startPeer();
   await whileRefusing(
-    451,
+    '451 Later',
     ...Array.from({ length: 30 }, () => letter('shared@example.org')),
   );
   server.clock.advance(HOUR);

@@ -52,8 +52,18 @@ export function isServerDown(error: unknown): boolean {
   return command !== 'RCPT TO' && command !== 'DATA';
 }
 
-/** The mail server says that this recipient will never be accepted. */
+// RFC 3463: a bad address (5.1.7 and 5.1.8 are the sender's), or a closed mailbox.
+const NO_SUCH_RECIPIENT = /^5\.(1\.([0-6]|10)|2\.1)$/;
+
+/**
+ * The mail server says that this recipient will never be accepted. It also
+ * waits until RCPT TO to refuse a sender, a relay or a quota, which the host can mend.
+ */
 export function isRejectedRecipient(error: unknown): boolean {
-  const { command, responseCode } = error as Record<string, unknown>;
-  return command === 'RCPT TO' && Number(responseCode) >= 550;
+  const { command, response } = error as Record<string, unknown>;
+  if (command !== 'RCPT TO') return false;
+  const [, detail] = /^5\d\d[ -](5\.\d+\.\d+)/.exec(String(response)) ?? [];
+  return detail
+    ? NO_SUCH_RECIPIENT.test(detail)
+    : /^55[013](?!.*\b(relay|sender|auth|quota))/is.test(String(response));
 }

@@ -1,4 +1,7 @@
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import {
   DAY,
@@ -53,4 +56,32 @@ describe.runIf(s3Settings())('an S3-compatible store', () => {
       ).toMatchObject({ status: 503, retryAfter: 5 });
     }
   });
+
+  test('whose bucket is gone is down, which is not the same as a missing file', async () => {
+    const { server, ana } = await start();
+    const { url } = await ana.upload(makePdf());
+    const { S3_URL } = server.env;
+    server.env.S3_URL = `${new URL(S3_URL!).origin}/no-such-bucket`;
+    await server.restart();
+    expect((await ana.fetch(url)).status).toBe(503);
+  });
+});
+
+test("a store's passing failure is tried again, with the whole file", async () => {
+  const statuses = [500, 503, 200];
+  const bodies: Buffer[] = [];
+  const port = await freePort();
+  const store = createServer(async (request, response) => {
+    bodies.push(await buffer(request));
+    response.writeHead(statuses.shift()!).end();
+  }).listen(port, '127.0.0.1');
+  onTestFinished(() => void store.close());
+  await once(store, 'listening');
+  const { ana } = await start({
+    S3_URL: `http://127.0.0.1:${port}/bucket`,
+    S3_ACCESS_KEY_ID: 'key',
+    S3_SECRET_ACCESS_KEY: 'secret',
+  });
+  await ana.upload(makePdf());
+  expect(bodies).toEqual(Array(3).fill(makePdf()));
 });
