@@ -37,6 +37,7 @@ export const errorStatus: Record<ErrorCode, number> = {
   file_type: 422,
   file_too_large: 413,
   photo_too_many_pixels: 422,
+  photo_too_long: 422,
   file_not_yours: 422,
   daily_uploads: 429,
 

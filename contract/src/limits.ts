@@ -46,6 +46,7 @@ export const limits = {
   photoBytes: 30 * megabyte,
   photoPixels: 120_000_000,
   heicPixels: 50_000_000,
+  photoSide: 32_000,
   photoEdge: 2048,
   documentBytes: 100 * megabyte,
   importBytes: 50 * megabyte,
