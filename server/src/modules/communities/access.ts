@@ -61,11 +61,12 @@ export async function accessAsReferent(
   return access;
 }
 
-/** Whether one person, as an active member, has ever had the other next door. */
+/** Whether the other has ever lived where the reader does now or, `evenFormerly`, once did. */
 export async function isNeighbourOf(
   db: Db,
   readerId: string,
   userId: string,
+  { evenFormerly = false } = {},
 ): Promise<boolean> {
   const shared = await db
     .selectFrom('memberships as mine')
@@ -76,7 +77,7 @@ export async function isNeighbourOf(
     )
     .select('mine.communityId')
     .where('mine.userId', '=', readerId)
-    .where('mine.status', '=', 'active')
+    .$if(!evenFormerly, query => query.where('mine.status', '=', 'active'))
     .where('theirs.userId', '=', userId)
     .limit(1)
     .executeTakeFirst();

@@ -8,6 +8,7 @@ export {
   accessCommunity,
   type CommunityRow,
   findAccess,
+  isNeighbourOf,
 } from './access';
 export {
   createCommunity,

@@ -3,6 +3,7 @@ import type { Context } from '../../platform/context';
 import type { Db, Tx } from '../../platform/database/database';
 import { Refusal } from '../../platform/refusal';
 import { toPerson } from '../accounts';
+import { isNeighbourOf } from '../communities';
 
 /** Everyone whom this person blocked, or who blocked them. */
 export async function blockedWith(db: Db, userId: string): Promise<string[]> {
@@ -62,26 +63,6 @@ export async function listBlocked(db: Db, userId: string): Promise<Person[]> {
   return rows.map(toPerson);
 }
 
-async function haveSharedCommunity(
-  db: Db,
-  userId: string,
-  otherId: string,
-): Promise<boolean> {
-  const shared = await db
-    .selectFrom('memberships as mine')
-    .innerJoin(
-      'memberships as theirs',
-      'theirs.communityId',
-      'mine.communityId',
-    )
-    .select('mine.communityId')
-    .where('mine.userId', '=', userId)
-    .where('theirs.userId', '=', otherId)
-    .limit(1)
-    .executeTakeFirst();
-  return shared !== undefined;
-}
-
 async function announceBlock(
   ctx: Context,
   tx: Tx,
@@ -103,7 +84,7 @@ export async function block(
   blockedId: string,
 ): Promise<void> {
   if (userId === blockedId) throw new Refusal('forbidden');
-  if (!(await haveSharedCommunity(tx, userId, blockedId))) {
+  if (!(await isNeighbourOf(tx, userId, blockedId, { evenFormerly: true }))) {
     throw new Refusal('not_found');
   }
   const added = await tx
