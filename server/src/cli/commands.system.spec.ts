@@ -112,7 +112,7 @@ test('from nothing to a community, with the commands run beside the server', asy
   const link = (
     await site.run(['recovery-link', 'bob@example.org'], { PUBLIC_URL: url })
   ).stdout.trim();
-  expect(link).toContain(`${url}/password?token=`);
+  expect(link).toContain(`${url}/password#token=`);
   await new TestClient(url).call('resetPassword', {
     body: { token: link.split('=')[1], password: 'another fine phrase' },
   });
@@ -212,6 +212,22 @@ test.runIf(process.platform === 'linux')(
   },
 );
 
+test('a file store that does not work is named at the start, and the server runs on', async () => {
+  const server = (await install()).start(serve, {
+    S3_URL: `http://127.0.0.1:${await freePort()}/bucket`,
+    S3_ACCESS_KEY_ID: 'key',
+    S3_SECRET_ACCESS_KEY: 'hunter2',
+  });
+  const ana = await signUp(await server.url(), 'ana@example.org');
+  const body = uploadForm(await makePhoto(), 'a.jpg');
+  expect((await ana.refusal('upload', { body })).status).toBe(503);
+  const { stderr } = await server.kill('SIGTERM');
+  expect(stderr).toContain(
+    'uploads will fail, as the S3 store does not answer',
+  );
+  expect(stderr).not.toContain('hunter2');
+});
+
 describe('a mistake gets one line that names its cause', () => {
   test('a port in use, and a second server on one SQLite folder', async () => {
     const site = await install(null);
@@ -277,7 +293,7 @@ test("a test mail shows the mail server's own answer", async () => {
   expect(mailbox.to('host@example.org')).toHaveLength(1);
   const SMTP_URL = env.SMTP_URL.replace('//', '//me:hunter2@');
   expectOneLine(await site.run(command, { SMTP_URL }), 1, 'STARTTLS');
-  mailbox.refuseWith = 554;
+  mailbox.refuseWith = '554 No';
   expectOneLine(await site.run(command, env), 1, '554');
 });
 

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { freePort } from './process';
+import type { SmallDisk } from './small-disk';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -19,26 +20,31 @@ export interface Cluster {
 }
 
 /** A PostgreSQL of the test's own, which it may stop. */
-export async function startPostgres(): Promise<Cluster> {
+export async function startPostgres(disk?: SmallDisk): Promise<Cluster> {
   const version = String(Math.max(...readdirSync(DEBIAN_VERSIONS).map(Number)));
   const folder = await mkdtemp(join(tmpdir(), 'doorstep-postgres-'));
   await chmod(folder, 0o777);
   const port = await freePort();
 
+  const data = join(disk?.folder ?? folder, 'postgres');
+
+  // PostgreSQL refuses to run as root.
+  function asOwner(): string[] {
+    if (disk)
+      return [...disk.enter, 'unshare', '--map-user=1', '--map-group=1'];
+    return process.getuid?.() ? [] : ['runuser', '-u', 'postgres', '--'];
+  }
+
   async function run(tool: string, ...args: string[]): Promise<void> {
-    const command = [join(DEBIAN_VERSIONS, version, 'bin', tool), '-D', 'data'];
-    // PostgreSQL refuses to run as root.
-    const asOwner = process.getuid?.()
-      ? []
-      : ['runuser', '-u', 'postgres', '--'];
-    await promisify(execFile)('env', [...asOwner, ...command, ...args], {
+    const command = [join(DEBIAN_VERSIONS, version, 'bin', tool), '-D', data];
+    await promisify(execFile)('env', [...asOwner(), ...command, ...args], {
       cwd: folder,
     });
   }
 
   const options = `-h 127.0.0.1 -p ${port} -k ${folder}`;
   const start = (): Promise<void> =>
-    run('pg_ctl', 'start', '-l', 'log', '-o', options);
+    run('pg_ctl', 'start', '-l', join(folder, 'log'), '-o', options);
   const crash = (): Promise<void> => run('pg_ctl', 'stop', '-m', 'immediate');
   await run(
     'initdb',

@@ -14,6 +14,10 @@ const COMMAND = fileURLToPath(
   new URL('../../../dist/doorstep.js', import.meta.url),
 );
 
+const COVERAGE_FOLDER =
+  process.env.COVERAGE &&
+  fileURLToPath(new URL('../../../coverage/processes', import.meta.url));
+
 export interface Outcome {
   /** Null if a signal ended it. */
   code: number | null;
@@ -26,8 +30,12 @@ export class Process {
   readonly #child: ChildProcess;
   readonly #printed = new Arrivals<string>();
 
-  constructor(args: string[], env: Environment) {
-    const child = spawn(process.execPath, [COMMAND, ...args], { env });
+  /** `through` is a command that sets a limit or a place, and then becomes it. */
+  constructor(args: string[], env: Environment, through: string[] = []) {
+    const [program = '', ...rest] = [...through, process.execPath, COMMAND];
+    const child = spawn(program, [...rest, ...args], {
+      env: { ...env, NODE_V8_COVERAGE: COVERAGE_FOLDER },
+    });
     const output = { stdout: '', stderr: '' };
     child.stdout.on('data', text => this.#printed.add((output.stdout += text)));
     child.stderr.on('data', text => (output.stderr += text));
@@ -93,9 +101,13 @@ export class Installation {
     return join(this.folder, 'data');
   }
 
-  start(args: string[], env: Environment = {}): Process {
+  start(args: string[], env: Environment = {}, through?: string[]): Process {
     const data = args.includes('--data') ? [] : ['--data', this.dataDir];
-    const started = new Process([...args, ...data], { ...this.env, ...env });
+    const started = new Process(
+      [...args, ...data],
+      { ...this.env, ...env },
+      through,
+    );
     this.#processes.push(started);
     return started;
   }

@@ -1,5 +1,6 @@
+import { sql } from 'kysely';
 import { afterAll, describe, expect, test } from 'vitest';
-import { DAY, MINUTE, startTestServer } from '../../testing';
+import { DAY, MINUTE, postgresUrl, startTestServer } from '../../testing';
 import { createRecoveryLink } from '.';
 
 const server = await startTestServer();
@@ -39,7 +40,7 @@ describe('with no mail server', () => {
     const link = new URL(await createRecoveryLink(server.ctx, email));
     expect(link.pathname).toBe('/password');
     const body = {
-      token: link.searchParams.get('token'),
+      token: link.hash.replace('#token=', ''),
       password: 'another fine phrase',
     };
     expect((await visitor.refusal('redeemLink', { body })).code).toBe(
@@ -221,6 +222,21 @@ describe('sessions', () => {
     );
     expect(queries).toHaveLength(1);
   });
+
+  test.runIf(!postgresUrl)(
+    'one that cannot be extended still reads',
+    async () => {
+      const { client } = await signUp();
+      const { db } = server.ctx;
+      await sql`create trigger stuck before update on sessions
+      begin select raise(fail, 'No room'); end`.execute(db);
+      server.clock.advance(2 * DAY);
+      await client
+        .call('getMe')
+        .finally(() => sql`drop trigger stuck`.execute(db));
+      expect(server.logs.join('')).toContain('A session was not extended');
+    },
+  );
 
   test('a session lasts 400 days from its last use, and is then swept', async () => {
     const { client, user } = await signUp();

@@ -89,10 +89,11 @@ describe('a valid code', () => {
     const home = await server.createCommunity();
     const code = (await invite(home)).toLowerCase();
     const ana = await server.createPerson();
-    const { community } = await ana.call(
-      'redeemInvite',
-      joining(` ${code.slice(0, 4)}-${code.slice(4)}\n`),
-    );
+    const pasted = joining(` ${code.slice(0, 4)}-${code.slice(4)}\n`);
+    // One more failure would lock her out.
+    await fail(ana, 4);
+    await ana.call('previewInvite', pasted);
+    const { community } = await ana.call('redeemInvite', pasted);
     expect(community.id).toBe(home.id);
   });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -62,6 +62,41 @@ describe('photos', () => {
     }
   });
 
+  // Orientations 2, 4, 5 and 7 also mirror, which no width or height shows.
+  test.each([
+    [1, 'top left'],
+    [2, 'top right'],
+    [3, 'bottom right'],
+    [4, 'bottom left'],
+    [5, 'top left'],
+    [6, 'top right'],
+    [7, 'bottom right'],
+    [8, 'bottom left'],
+  ])(
+    'with orientation %i, the first pixel stored is shown at the %s, in an avatar too',
+    async (orientation, corner) => {
+      const marked = await sharp(await makePhoto(16, 16))
+        .extend({ right: 48, bottom: 32, background: 'white' })
+        .withMetadata({ orientation })
+        .toBuffer();
+      const person = await home.addMember();
+      const { url } = await person.upload(marked);
+      await person.call('updateMe', { body: { photoUrl: url } });
+      for (const address of [url, `${url}?size=thumbnail`]) {
+        const quarters = await sharp(await download(address))
+          .greyscale()
+          .resize(2, 2, { fit: 'fill' })
+          .raw()
+          .toBuffer();
+        expect(
+          ['top left', 'top right', 'bottom left', 'bottom right'][
+            quarters.indexOf(Math.min(...quarters))
+          ],
+        ).toBe(corner);
+      }
+    },
+  );
+
   test.each(['png', 'webp', 'gif'] as const)(
     'a transparent %s becomes a JPEG on white, whatever its name',
     async format => {
@@ -113,7 +148,22 @@ describe.skipIf(!existsSync(samples))(
       );
       const stored = await sharp(await download(url)).metadata();
       expect(stored).toMatchObject({ format: 'jpeg', width, height });
-      expect(stored.exif).toBeUndefined();
+      const thumbnail = await sharp(
+        await download(`${url}?size=thumbnail`),
+      ).metadata();
+      expect(thumbnail.width / thumbnail.height).toBeCloseTo(width / height);
+
+      const id = url.split('/').pop()!;
+      const kept = (await readdir(server.dataDir, { recursive: true })).filter(
+        path => path.includes(id),
+      );
+      expect(kept).toHaveLength(2);
+      for (const path of kept) {
+        const { exif, xmp } = await sharp(
+          join(server.dataDir, path),
+        ).metadata();
+        expect([exif, xmp]).toEqual([undefined, undefined]);
+      }
     });
 
     test('a HEIC cut short is refused', async () => {
@@ -233,14 +283,26 @@ describe('refusals', () => {
     expect((await person.call('exportMe')).uploads).toEqual([]);
   });
 
-  test('a full disk is a clear error, after which uploads work again', async () => {
-    const full = Object.assign(new Error('No space'), { code: 'ENOSPC' });
-    vi.spyOn(server.ctx.store, 'put').mockRejectedValueOnce(full);
-    expect(await refusalOf(makePdf())).toMatchObject({
-      status: 507,
-      retryAfter: 5,
+  test('one that ends before its closing mark says so, and is not kept', async () => {
+    const person = await server.createPerson();
+    const answer = await person.fetch('/api/v1/uploads', {
+      method: 'POST',
+      headers: { 'content-type': 'multipart/form-data; boundary=edge' },
+      body: `--edge\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n${makePdf()}${' '.repeat(MB)}`,
     });
-    await ana.upload(makePdf());
+    expect(await answer.json()).toMatchObject({ code: 'malformed' });
+    expect(await waiting()).toEqual([]);
+    expect((await person.call('exportMe')).uploads).toEqual([]);
+  });
+
+  test('what a crash left half received is cleared at the next start', async () => {
+    const folder = join(server.dataDir, 'incoming');
+    for (const name of ['old', 'recent'])
+      await writeFile(join(folder, name), '');
+    await utimes(join(folder, 'old'), 0, 0);
+    await server.restart();
+    expect(await waiting()).toEqual(['recent']);
+    await rm(join(folder, 'recent'));
   });
 
   test("the day's allowance holds against parallel uploads, and returns", async () => {

@@ -29,6 +29,7 @@ import {
   toUrlPart,
 } from './hostileValues';
 import { inputFor, rulesOf } from './rules';
+import { textLimits } from './text-limits';
 
 const { seed, runs } = fuzzing;
 const timeout = 120_000 + runs * 200;
@@ -305,24 +306,7 @@ describe('past a limit', () => {
   // One character as a person sees it, and fourteen bytes.
   const flag = '🏳️‍🌈';
 
-  it.each([
-    ['createHelp', 'title', 80],
-    ['createHelp', 'body', 1000],
-    ['editHelp', 'title', 80],
-    ['createReply', 'body', 1000],
-    ['editReply', 'body', 1000],
-    ['raiseAlert', 'description', 500],
-    ['updateAlert', 'note', 2000],
-    ['updateMe', 'displayName', 100],
-    ['updateMembership', 'unitLabel', 60],
-    ['createEditorCommunity', 'name', 150],
-    ['createNews', 'title', 200],
-    ['createNews', 'body', 50_000],
-    ['createInfo', 'title', 200],
-    ['createInfo', 'body', 50_000],
-    ['createReport', 'reason', 2000],
-    ['signUp', 'password', 256],
-  ] as const)(
+  it.each(textLimits)(
     '%s takes a %s of %i characters, and names that limit',
     async (name, field, max) => {
       const [rule] = rulesOf(name);

@@ -10,6 +10,7 @@ import {
   startTestServer,
   type TestServer,
 } from '..';
+import { s3Settings } from '../s3';
 import { type Building, furnishBuilding, withId } from './building';
 import { accounts, except } from './roles';
 import { addressesIn, leaksIn, planted, secretsIn } from './secrets';
@@ -25,7 +26,11 @@ let tokens: string[];
 
 beforeAll(async () => {
   const link = (await linked.open()).replace('smtp', 'http');
-  server = await startTestServer({ mail: true });
+  server = await startTestServer({
+    mail: true,
+    // The DSN is for the app: the server itself reports to nobody.
+    env: { ...s3Settings(), EXPO_PUBLIC_SENTRY_DSN: `${link}/1` },
+  });
   building = await furnishBuilding(server, { withPhotos: true });
   const { params, people } = building;
   await people.member.call('createHelp', {
@@ -111,16 +116,17 @@ it('stores no token or password, and nothing of who a deleted account was', asyn
   ).toEqual([]);
 });
 
-it('connects to its database and its mail server, and to nothing else', () => {
+it('connects to its database, its mail server and its file store, and to nothing else', () => {
   const targets = connect.mock.calls.map(([first, second]) => {
     const options = Array.isArray(first) ? first[0] : first;
     return typeof options === 'object'
       ? `${options.host}:${options.port}`
       : `${second}:${options}`;
   });
+  const { SMTP_URL, S3_URL } = server.env;
   // The tests' own calls to the server come from this process too.
-  const expected = [server.url, server.env.SMTP_URL, postgresUrl].flatMap(
-    url => (url ? new URL(url).host : []),
+  const expected = [server.url, SMTP_URL, S3_URL, postgresUrl].flatMap(url =>
+    url ? new URL(url).host : [],
   );
   expect([...new Set(targets)].sort()).toEqual(expected.sort());
 });
