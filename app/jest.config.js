@@ -4,13 +4,21 @@ const [reactNativePackages, ...neverTransformed] = transformIgnorePatterns;
 const alsoTransformed =
   '@sentry|@shopify/flash-list|any-ascii|unicode-segmenter|uuid';
 
+const common = {
+  roots: ['<rootDir>/src'],
+  moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
+  // Only the sync code has a coverage goal.
+  coveragePathIgnorePatterns: [
+    '^(?!.*/src/(services|modules/messages/service)/)',
+  ],
+};
+
 const project = platform => ({
+  ...common,
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  roots: ['<rootDir>/src'],
-  testMatch: ['**/*.spec.ts?(x)'],
+  testMatch: ['**/*.spec.ts?(x)', '!**/*.web.spec.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     reactNativePackages.replace('(?!(', `(?!(${alsoTransformed}|`),
     ...neverTransformed,
@@ -25,7 +33,20 @@ const project = platform => ({
   ],
 });
 
+// The services' browser twins. What a browser draws is left to the journeys.
+const web = {
+  ...common,
+  displayName: 'web',
+  testMatch: ['**/*.web.spec.ts'],
+  moduleFileExtensions: ['web.ts', 'ts', 'tsx', 'js', 'json'],
+  transformIgnorePatterns: ['/node_modules/(?!expo/|uuid/)'],
+  setupFiles: ['<rootDir>/src/testing/setup/browser.ts'],
+};
+
 module.exports = {
-  projects: ['ios', 'android'].map(project),
+  projects: [project('ios'), project('android'), web],
   testTimeout: 60_000,
+  collectCoverage: Boolean(process.env.COVERAGE),
+  coverageReporters: ['json'],
+  coverageDirectory: '../coverage/app',
 };

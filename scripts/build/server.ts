@@ -17,7 +17,7 @@ export async function buildServer(): Promise<void> {
     file.endsWith('.worker.ts'),
   );
   for (const name of await readdir('dist')) {
-    if (/\.js(\.LEGAL\.txt)?$/.test(name)) await rm(`dist/${name}`);
+    if (/\.js(\.LEGAL\.txt|\.map)?$/.test(name)) await rm(`dist/${name}`);
   }
   await build({
     entryPoints: [
@@ -33,6 +33,8 @@ export async function buildServer(): Promise<void> {
     // Node keeps the source in memory, so its size counts.
     minifyWhitespace: true,
     legalComments: 'linked',
+    // For measuring coverage. The package leaves them out.
+    sourcemap: 'external',
     external: [...Object.keys(manifest.dependencies), 'pg-native'],
     banner: { js: banner },
     logLevel: 'warning',
