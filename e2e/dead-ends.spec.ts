@@ -1,8 +1,8 @@
 // Whoever cannot go on is told why, where they are, and loses nothing.
 import { randomUUID } from 'node:crypto';
-import { ask } from '../server/src/testing/help';
+import { ask, reply } from '../server/src/testing/help';
 import { expect, networkOf, test } from './support';
-import { expectScreen, press, type } from './support/accounts';
+import { answer, expectScreen, press, type } from './support/accounts';
 
 const leak = community => ({
   params: community.params,
@@ -145,4 +145,62 @@ test('a manager who opens the app sees the alert of another building', async ({
   await press(page, /Les Roses.*1 active alert/);
   await expectScreen(page, 'Alerts');
   await expect(page.getByRole('button', { name: /Water leak/ })).toBeVisible();
+});
+
+test('a founder is led to invite, and the whole invitation can be pasted as the code', async ({
+  server,
+  community,
+  open,
+}) => {
+  const founder = await open(community.referent, '/feed');
+  await press(founder, /Invite your neighbours/);
+  await press(founder, 'Create code');
+  await press(founder, /^Share /);
+  await expect(
+    founder.getByText('Invitation link copied').first(),
+  ).toBeVisible();
+  const invitation = await founder.evaluate(() =>
+    navigator.clipboard.readText(),
+  );
+  await press(founder, 'Back');
+
+  const page = await open(await server.createPerson('Ana'));
+  await type(page, 'Invitation code', invitation);
+  await press(page, 'Continue');
+  await press(page, 'Confirm and join');
+  await expectScreen(page, 'Feed');
+  await expect(founder.getByText('Invite your neighbours')).toBeHidden();
+});
+
+test('someone pestered by a hidden neighbour blocks them from the reply, and a referent can write to both', async ({
+  community,
+  open,
+}) => {
+  const ana = await community.addMember('Ana');
+  const ben = await community.addMember('Ben', { directoryVisible: false });
+  const request = await ask(ana, community, 'Drill');
+  const { id: targetId } = await reply(ben, request, 'Only for a drink');
+  const page = await open(ana, `/help/${request.id}`);
+  await press(page, 'Options for the reply from Ben');
+  await answer(page, 'Block');
+  await expect(page.getByText('Block Ben?')).toBeVisible();
+  await answer(page, 'Block');
+  await expect
+    .poll(async () => (await ana.call('listBlocks')).items)
+    .toMatchObject([{ id: ben.id }]);
+
+  await ana.call('createReport', {
+    body: {
+      clientId: randomUUID(),
+      targetType: 'reply',
+      targetId,
+      reason: 'Again',
+    },
+  });
+  const admin = await open(community.referent, '/admin/reports');
+  await expect(
+    admin.getByRole('button', { name: 'Message Ana' }),
+  ).toBeVisible();
+  await press(admin, 'Message Ben');
+  await expect(admin.getByText('Say hello to Ben.')).toBeVisible();
 });

@@ -39,6 +39,7 @@ export { SectionTitle } from './layout/SectionTitle';
 export { Inline, Stack } from './layout/Stack';
 export { List, usePageItems } from './lists/List';
 export { useReducedMotion } from './motion/motion';
+export type { Action } from './overlays/SheetContents';
 export { useSheets } from './overlays/Sheets';
 export { useFailureToast, useToast } from './overlays/Toasts';
 export { Photo } from './photos/Photo';

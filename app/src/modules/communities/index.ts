@@ -1,4 +1,5 @@
 export { CommunitySettings } from './components/CommunitySettings';
+export { InvitePrompt } from './components/InvitePrompt';
 export { LastReferentWarnings } from './components/LastReferentWarnings';
 export { LeaveRow } from './components/LeaveRow';
 export { RemovalNotices } from './components/RemovalNotices';

@@ -1,5 +1,5 @@
 export { BlockNotice } from './components/BlockNotice';
-export { useBlocking } from './hooks/useBlocking';
+export { useBlockAction } from './hooks/useBlockAction';
 export { useIsBlocked } from './hooks/useBlockedPeople';
 export { useNeighbour } from './hooks/useNeighbour';
 export { BlockedScreen } from './screens/BlockedScreen';

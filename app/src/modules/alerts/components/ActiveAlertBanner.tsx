@@ -7,7 +7,6 @@ import { useInfoEntries } from '~/modules/info';
 import { useActiveCommunity } from '~/services';
 import { useAlerts } from '../hooks/useAlerts';
 import { categoryIcons } from '../utils/looks';
-import { AlertsElsewhere } from './AlertsElsewhere';
 import { UnsentAlerts } from './UnsentAlerts';
 
 function OngoingAlerts(): ReactElement | null {
@@ -45,7 +44,7 @@ function OngoingAlerts(): ReactElement | null {
   );
 }
 
-/** Your unsent alerts, the community's ongoing ones, then those elsewhere. Nothing while all is well. */
+/** Your unsent alerts, then the community's ongoing ones. Nothing while all is well. */
 export function ActiveAlertBanner(): ReactElement {
   // Saves the contacts that an unsent alert offers, also for someone who never opened Info.
   useInfoEntries(useActiveCommunity().community.id);
@@ -53,7 +52,6 @@ export function ActiveAlertBanner(): ReactElement {
     <>
       <UnsentAlerts />
       <OngoingAlerts />
-      <AlertsElsewhere />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { routes, type RouteResponse } from '@doorstep/contract';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { invitationCodeIn } from '~/common/invitationCodeIn';
 import { FormField, FormSubmit, Intro, useSchemaForm } from '~/common/ui';
 import { useServices } from '~/services';
 import { typography } from '~/styles';
@@ -49,6 +50,11 @@ export function CodeForm({ linkedCode, onFound }: Props): ReactElement {
         form={form}
         name="code"
         label={t('join.code')}
+        onChangeText={text =>
+          form.setValue('code', invitationCodeIn(text) ?? text, {
+            shouldValidate: form.formState.isSubmitted,
+          })
+        }
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

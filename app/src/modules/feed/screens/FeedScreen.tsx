@@ -15,8 +15,12 @@ import {
   List,
   usePageItems,
 } from '~/common/ui';
-import { ActiveAlertBanner, RaiseAlertButton } from '~/modules/alerts';
-import { RemovalNotices } from '~/modules/communities';
+import {
+  ActiveAlertBanner,
+  AlertsElsewhere,
+  RaiseAlertButton,
+} from '~/modules/alerts';
+import { InvitePrompt, RemovalNotices } from '~/modules/communities';
 import { RequestCard } from '~/modules/help';
 import { ReachBanners } from '~/modules/notifications';
 import { useActiveCommunity } from '~/services';
@@ -64,7 +68,9 @@ export function FeedScreen(): ReactElement {
           <>
             <ActiveAlertBanner />
             <RaiseAlertButton />
+            <AlertsElsewhere />
             <RemovalNotices />
+            <InvitePrompt />
             <ReachBanners />
             <Chips
               label={t('filter')}

@@ -13,6 +13,7 @@ import {
   useToast,
 } from '~/common/ui';
 import { useCopyText } from '~/common/useCopyText';
+import { useBlockAction } from '~/modules/directory';
 import { useMe, useMemberships, useServices } from '~/services';
 import { changeRequest } from '../service/outboxKinds';
 import type { Change } from '../types';
@@ -40,6 +41,7 @@ export function useRequestActions(request: HelpDetail): RequestActions {
   const showFailure = useFailureToast();
   const nameOf = usePersonName();
   const copy = useCopyText();
+  const blockAction = useBlockAction();
   const me = useMe();
   const { id: requestId, communityId } = request;
   const isMine = request.authorId === me.id;
@@ -166,6 +168,7 @@ export function useRequestActions(request: HelpDetail): RequestActions {
               targetId: requestId,
             }),
         },
+        canWriteTo(request.author) && blockAction(request.author),
         (isMine || isReferent) && {
           icon: 'delete-outline',
           label: t('common:delete'),
@@ -214,6 +217,7 @@ export function useRequestActions(request: HelpDetail): RequestActions {
               targetId: reply.id,
             }),
         },
+        canWriteTo(reply.author) && blockAction(reply.author),
         (isOwn || isReferent) && {
           icon: 'delete-outline',
           label: t('common:delete'),

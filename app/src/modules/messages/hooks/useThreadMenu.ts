@@ -1,27 +1,25 @@
 import type { Conversation, Person } from '@doorstep/contract';
 import { useTranslation } from 'react-i18next';
 import { usePersonName, useSheets, useToast } from '~/common/ui';
-import { useBlocking } from '~/modules/directory';
+import { useBlockAction } from '~/modules/directory';
 import { useMessaging } from './useMessaging';
 
 interface Subject {
   other: Person;
   conversation: Conversation | null;
-  isBlocked: boolean;
   openProfile: (() => void) | null;
 }
 
 export function useThreadMenu({
   other,
   conversation,
-  isBlocked,
   openProfile,
 }: Subject): () => void {
-  const { t } = useTranslation(['messages', 'directory']);
+  const { t } = useTranslation('messages');
   const { showMenu } = useSheets();
   const toast = useToast();
   const messaging = useMessaging();
-  const { block, unblock } = useBlocking();
+  const blockAction = useBlockAction();
   const title = usePersonName()(other);
 
   async function toggleMute(subject: Conversation): Promise<void> {
@@ -48,18 +46,7 @@ export function useThreadMenu({
               }),
           onPress: () => toggleMute(conversation),
         },
-        isBlocked
-          ? {
-              icon: 'block',
-              label: t('directory:block.undo'),
-              onPress: () => unblock(other),
-            }
-          : {
-              icon: 'block',
-              label: t('directory:block.action'),
-              danger: true,
-              onPress: () => block(other),
-            },
+        blockAction(other),
       ],
     });
 }

@@ -11,7 +11,6 @@ import {
   Text,
   usePersonName,
 } from '~/common/ui';
-import { useIsBlocked } from '~/modules/directory';
 import { useQuietAbout } from '~/modules/notifications';
 import { useSession, useWatched } from '~/services';
 import { ReadOnlyNotice } from '../components/ReadOnlyNotice';
@@ -47,7 +46,6 @@ export function ThreadScreen({
   const { conversation } = thread;
   const other = useCorrespondent(peer, thread, params.name);
   const name = usePersonName()(other);
-  const isBlocked = useIsBlocked(userId);
   const isInActiveCommunity = useSession().active?.community.id === communityId;
   const timeline = useRef<TimelineHandle>(null);
   useQuietAbout(conversation?.id);
@@ -60,7 +58,6 @@ export function ThreadScreen({
   const showMenu = useThreadMenu({
     other,
     conversation,
-    isBlocked,
     openProfile,
   });
   const citation = citationIn(params);

@@ -17,6 +17,7 @@ import { useDates } from '~/i18n';
 import { useServices } from '~/services';
 import { defineStyles, radius, space } from '~/styles';
 import { useAdminAction } from '../hooks/useAdminAction';
+import { MessageButtons } from './MessageButtons';
 
 export function ReportCard({
   report,
@@ -113,6 +114,10 @@ export function ReportCard({
         </Text>
         <Text>{report.reason}</Text>
       </Stack>
+      <MessageButtons
+        communityId={communityId}
+        people={[report.reporter, snapshot.author]}
+      />
     </Card>
   );
 }

@@ -8,12 +8,14 @@ import { useRefusedItems } from '~/services';
 export function UnsentBanner(): ReactElement | null {
   const { t } = useTranslation('unsent');
   const navigation = useNavigation();
-  const count = useRefusedItems().length;
-  if (count === 0) return null;
+  const items = useRefusedItems();
+  if (items.length === 0) return null;
+  const holdsAlert = items.some(item => item.kind === 'alerts.raise');
   return (
     <Banner
       tone="danger"
-      message={t('banner', { count })}
+      title={holdsAlert ? t('alert') : undefined}
+      message={t('banner', { count: items.length })}
       onPress={() => navigation.navigate('Unsent')}
     />
   );
