@@ -1,16 +1,8 @@
 import type { Totals } from '../backup/archive';
 import { backUp } from '../backup/backup';
 import { restoreBackup } from '../backup/restore';
-import { codeOf, HostError, reasonOf } from '../platform/host-error';
+import { cannot, HostError } from '../platform/host-error';
 import { type DataOptions, requireData, settingsFor } from './options';
-
-const SYSTEM_REASONS: Record<string, string> = {
-  ENOENT: 'there is no such file or folder',
-  EISDIR: 'it is a folder',
-  ENOTDIR: 'part of its path is a file',
-  EACCES: 'permission denied',
-  ENOSPC: 'the disk is full',
-};
 
 function megabytes(bytes: number): string {
   return `${(bytes / 2 ** 20).toFixed(1)} MB`;
@@ -36,8 +28,7 @@ async function withProgress<Result>(
     });
   } catch (error) {
     if (error instanceof HostError) throw error;
-    const reason = SYSTEM_REASONS[codeOf(error)] ?? reasonOf(error);
-    throw new HostError(`Cannot ${task}: ${reason}.`);
+    throw cannot(task, error);
   } finally {
     if (isTTY) process.stderr.write(clearLine);
   }

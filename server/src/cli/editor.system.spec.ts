@@ -72,6 +72,6 @@ test('an editor gets a token and imports files while the server runs', async () 
 test('a missing file gets one line', async () => {
   expect(await site.run(['import', 'feed', 'absent.csv'])).toMatchObject({
     code: 1,
-    stderr: 'error: Cannot read absent.csv: there is no such file.\n',
+    stderr: 'error: Cannot read absent.csv: there is no such file or folder.\n',
   });
 });

@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { limits } from '@doorstep/contract';
 import { issueEditorToken, loadImporter } from '../modules/editor';
 import { iso } from '../platform/clock';
-import { codeOf, HostError, reasonOf } from '../platform/host-error';
+import { cannot, HostError } from '../platform/host-error';
 import { type DataOptions, withContext, withExistingData } from './options';
 
 interface ImportOptions extends DataOptions {
@@ -26,13 +26,7 @@ async function readSource(path: string): Promise<Buffer> {
     if ((await stat(path)).size <= limits.importBytes)
       return await readFile(path);
   } catch (error) {
-    const reasons: Record<string, string> = {
-      ENOENT: 'there is no such file',
-      EISDIR: 'it is a folder',
-    };
-    throw new HostError(
-      `Cannot read ${path}: ${reasons[codeOf(error)] ?? reasonOf(error)}.`,
-    );
+    throw cannot(`read ${path}`, error);
   }
   throw new HostError(
     `${path} is larger than ${limits.importBytes >> 20} MB. Split it.`,

@@ -5,7 +5,7 @@ import { type Clock, systemClock } from './clock';
 import type { Context } from './context';
 import { createTransact, type Db, openDatabase } from './database/database';
 import { migrate } from './database/migrate';
-import { codeOf, HostError, reasonOf } from './host-error';
+import { cannot, HostError, reasonOf } from './host-error';
 import { createLog, type Log } from './log';
 import { MailQueue } from './mail/queue';
 import { type MailTransport, smtpTransport } from './mail/transport';
@@ -31,14 +31,7 @@ export async function prepareFolder(path: string): Promise<void> {
     await mkdir(path, { recursive: true, mode: 0o700 });
     await access(path, constants.W_OK);
   } catch (error) {
-    const reasons: Record<string, string> = {
-      EEXIST: 'it is a file',
-      ENOTDIR: 'part of its path is a file',
-      EACCES: 'permission denied',
-      EROFS: 'the disk is read-only',
-    };
-    const reason = reasons[codeOf(error)] ?? reasonOf(error);
-    throw new HostError(`Cannot write to the folder ${path}: ${reason}.`);
+    throw cannot(`write to the folder ${path}`, error);
   }
 }
 
