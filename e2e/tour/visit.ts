@@ -78,8 +78,10 @@ export function pathOf(
 /** Waits until nothing is loading and nothing moves. */
 export async function settle(page: Page): Promise<void> {
   await page.locator('h1').filter({ visible: true }).first().waitFor();
+  // A button spins for as long as the question that it asked is open.
+  const front = page.locator('[role=dialog], body:not(:has([role=dialog]))');
   await expect(
-    page.locator('[role=progressbar]').filter({ visible: true }),
+    front.locator('[role=progressbar]').filter({ visible: true }),
   ).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
   let before = '';

@@ -57,7 +57,7 @@ export function TabBar({
             <View>
               <Icon name={icons[name]} color={color} />
               <View style={styles.count}>
-                <Count value={count} />
+                <Count value={count} overIcon />
               </View>
             </View>
             <Text
@@ -98,8 +98,8 @@ const useStyles = defineStyles(colors => ({
   },
   count: {
     position: 'absolute',
-    top: -6,
-    left: 20,
+    top: -5,
+    left: 17,
     width: 48,
     alignItems: 'flex-start',
   },

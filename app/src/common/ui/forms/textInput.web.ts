@@ -1,11 +1,18 @@
 import { useLayoutEffect, type RefObject } from 'react';
-import type { TextInput, TextInputProps, TextStyle } from 'react-native';
+import {
+  useWindowDimensions,
+  type TextInput,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 
 /** Fits a textarea to its text, between its style's minimum and maximum heights. */
 export function useGrowth(
   input: RefObject<TextInput | null>,
   text: string,
 ): void {
+  // Turning a phone wraps the text anew.
+  const room = useWindowDimensions();
   useLayoutEffect(() => {
     const area: unknown = input.current;
     if (!(area instanceof HTMLTextAreaElement) || !area.parentElement) return;
@@ -17,7 +24,7 @@ export function useGrowth(
     if (text && area.scrollHeight > 0)
       area.style.height = `${area.scrollHeight}px`;
     frame.height = '';
-  }, [input, text]);
+  }, [input, text, room]);
 }
 
 /** With a real keyboard, Enter sends and Shift+Enter starts a new line. */

@@ -6,11 +6,17 @@ import { Text } from '../typography/Text';
 const highestShown = 99;
 
 /** A number in a disc, or nothing for zero. The control that holds it says what it counts. */
-export function Count({ value }: { value: number }): ReactElement | null {
+export function Count({
+  value,
+  overIcon,
+}: {
+  value: number;
+  overIcon?: boolean;
+}): ReactElement | null {
   const styles = useStyles();
   if (value <= 0) return null;
   return (
-    <View style={styles.disc}>
+    <View style={[styles.disc, overIcon && styles.ringed]}>
       <Text variant="captionStrong" color="onAccent" capped>
         {value > highestShown ? `${highestShown}+` : value}
       </Text>
@@ -27,5 +33,11 @@ const useStyles = defineStyles(colors => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
+  },
+  ringed: {
+    minWidth: 24,
+    minHeight: 24,
+    borderWidth: 2,
+    borderColor: colors.page,
   },
 }));

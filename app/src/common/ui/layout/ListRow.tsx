@@ -4,6 +4,7 @@ import { size, space, useIsCramped } from '~/styles';
 import { Tappable, type TappableProps } from '../buttons/Tappable';
 import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../typography/Text';
+import { Inline } from './Stack';
 
 export interface ListRowProps extends Pick<
   TappableProps,
@@ -16,6 +17,8 @@ export interface ListRowProps extends Pick<
   | 'aria-expanded'
 > {
   title: string;
+  /** Beside the title. */
+  badge?: ReactNode;
   subtitle?: string | null;
   icon?: IconName;
   /** Before the text, in place of an icon: an avatar, say. */
@@ -33,6 +36,7 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
+  badge,
   subtitle,
   icon,
   leading,
@@ -46,19 +50,36 @@ export function ListRow({
   const Frame = control.onPress ? Tappable : View;
   const cramped = useIsCramped();
   const ink = control.disabled ? 'muted' : 'text';
+  const titleText = (
+    <Text
+      variant={leading ? 'bodyStrong' : 'body'}
+      color={danger ? 'danger' : ink}
+      style={styles.title}>
+      {title}
+    </Text>
+  );
   return (
-    <View style={styles.line}>
-      <Frame {...control} style={[styles.row, cramped && styles.tight]}>
+    <View style={[styles.line, cramped && styles.wrapping]}>
+      <Frame
+        {...control}
+        style={[
+          styles.row,
+          cramped && styles.roomForWords,
+          cramped && !leading && styles.tight,
+        ]}>
         {leading ??
           (icon && !cramped && (
             <Icon name={icon} color={danger ? 'danger' : 'muted'} />
           ))}
         <View style={styles.words}>
-          <Text
-            variant={leading ? 'bodyStrong' : 'body'}
-            color={danger ? 'danger' : ink}>
-            {title}
-          </Text>
+          {badge ? (
+            <Inline style={styles.titleLine}>
+              {titleText}
+              {badge}
+            </Inline>
+          ) : (
+            titleText
+          )}
           {subtitle ? (
             <Text variant="small" color="muted">
               {subtitle}
@@ -77,7 +98,9 @@ export function ListRow({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   row: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
@@ -85,7 +108,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: size.gutter,
     paddingVertical: space.m,
   },
+  // Under large text, a button goes below the words rather than break them.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  roomForWords: { flexBasis: 240 },
   tight: { gap: space.xs },
   words: { flex: 1, gap: 2 },
-  action: { flexDirection: 'row', maxWidth: '50%', paddingRight: space.s },
+  titleLine: { rowGap: 0 },
+  title: { flexShrink: 1 },
+  action: { flexDirection: 'row', paddingRight: space.m },
 });

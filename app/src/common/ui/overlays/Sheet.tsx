@@ -16,7 +16,9 @@ interface Props {
 
 // The library's own ground and handle call themselves sliders, in English.
 function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().ground]} />;
+  const styles = useStyles();
+  const isWide = useWindowDimensions().width > size.column;
+  return <View style={[style, styles.ground, isWide && styles.edged]} />;
 }
 
 function Grip(): ReactElement {
@@ -77,6 +79,7 @@ const useStyles = defineStyles(colors => ({
     backgroundColor: colors.page,
     pointerEvents: 'none',
   },
+  edged: { borderLeftWidth: 1, borderRightWidth: 1 },
   grip: {
     alignSelf: 'center',
     width: 36,

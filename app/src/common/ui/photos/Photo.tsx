@@ -74,6 +74,7 @@ export function Photo({
 const useStyles = defineStyles(colors => ({
   frame: {
     width: '100%',
+    maxWidth: 480,
     aspectRatio: 4 / 3,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '~/services';
 import { defineStyles, size, space } from '~/styles';
 import { Icon } from '../icons/Icon';
@@ -36,6 +36,8 @@ const useStyles = defineStyles(colors => ({
     gap: space.s,
     paddingHorizontal: size.gutter,
     paddingVertical: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     backgroundColor: colors.inset,
   },
   text: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '~/styles';
+import { size, space, useIsCramped } from '~/styles';
 import { Avatar } from '../avatar/Avatar';
 import { Button } from '../buttons/Button';
 import type { IconName } from '../icons/Icon';
@@ -25,9 +25,10 @@ export function EmptyState({
   announced,
 }: Props): ReactElement {
   useAnnouncement(announced ? title : null);
+  const cramped = useIsCramped();
   return (
-    <View style={styles.centre}>
-      <Avatar icon={icon} size={72} />
+    <View style={[styles.centre, cramped && styles.close]}>
+      {!cramped && <Avatar icon={icon} size={72} />}
       <Text
         {...(announced && spokenAtOnce)}
         variant="subheading"
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: 48,
   },
+  close: { paddingHorizontal: size.gutter, paddingVertical: space.l },
   words: { maxWidth: '100%' },
   action: { marginTop: space.xs, paddingHorizontal: space.xl },
 });

@@ -13,7 +13,7 @@ import {
   SearchField,
   useSheets,
 } from '~/common/ui';
-import { space } from '~/styles';
+import { space, useIsCramped } from '~/styles';
 import { helpViews, type HelpFilter } from '../types';
 
 interface Props {
@@ -32,6 +32,7 @@ export function ListControls({
   const { t } = useTranslation('help');
   const { showMenu } = useSheets();
   const navigation = useNavigation();
+  const cramped = useIsCramped();
   const views = helpViews.map(value => ({
     value,
     // A search also finds resolved requests.
@@ -70,7 +71,7 @@ export function ListControls({
         />
         <Button
           compact
-          style={styles.services}
+          style={cramped ? undefined : styles.services}
           variant="plain"
           icon="storefront"
           label={t('services.open')}

@@ -65,7 +65,6 @@ export function RequestHeader({
           <Button
             compact
             variant="outlined"
-            tone="neutral"
             icon="chat-bubble-outline"
             label={t('messagePrivately')}
             onPress={actions.messageAuthor}

@@ -19,12 +19,12 @@ export function AdminButton(): ReactElement {
         onPress={() => navigation.navigate('Admin')}
       />
       <View aria-hidden style={styles.corner}>
-        <Count value={count} />
+        <Count value={count} overIcon />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: 0, end: 0, pointerEvents: 'none' },
+  corner: { position: 'absolute', top: -2, end: -2, pointerEvents: 'none' },
 });

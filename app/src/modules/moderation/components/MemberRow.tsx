@@ -40,10 +40,12 @@ export function MemberRow({
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={selected}
       disabled={isSelecting && isMe}
-      onPress={onPress}>
-      {member.role === 'referent' && (
-        <Badge tone="accent" label={t('members.referent')} />
-      )}
-    </ListRow>
+      onPress={onPress}
+      badge={
+        member.role === 'referent' && (
+          <Badge tone="accent" label={t('members.referent')} />
+        )
+      }
+    />
   );
 }

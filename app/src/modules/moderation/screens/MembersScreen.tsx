@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Chips,
+  Divider,
   EmptyState,
   IconButton,
   List,
@@ -81,15 +82,20 @@ export function MembersScreen(): ReactElement {
       }
       footer={
         selection && (
-          <Stack padded>
-            <Button
-              tone="danger"
-              label={t('members.removeSelected', { number: selection.length })}
-              disabled={selection.length === 0}
-              busy={removal.isRunning}
-              onPress={() => void removal.remove(selection)}
-            />
-          </Stack>
+          <>
+            <Divider />
+            <Stack padded>
+              <Button
+                tone="danger"
+                label={t('members.removeSelected', {
+                  number: selection.length,
+                })}
+                disabled={selection.length === 0}
+                busy={removal.isRunning}
+                onPress={() => void removal.remove(selection)}
+              />
+            </Stack>
+          </>
         )
       }>
       <SearchField

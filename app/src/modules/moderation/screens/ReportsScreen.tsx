@@ -1,6 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, EmptyState, List, Screen, usePageItems } from '~/common/ui';
+import {
+  Chips,
+  Divider,
+  EmptyState,
+  List,
+  Screen,
+  usePageItems,
+} from '~/common/ui';
 import { useActiveCommunity } from '~/services';
 import { ReportCard } from '../components/ReportCard';
 import { useReports } from '../hooks/useReports';
@@ -23,6 +30,7 @@ export function ReportsScreen(): ReactElement {
         value={status}
         onChange={setStatus}
       />
+      <Divider />
       <List
         query={query}
         items={usePageItems(query)}

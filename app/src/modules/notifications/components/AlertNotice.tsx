@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, IconButton, Tappable, Text, useAnnouncement } from '~/common/ui';
-import { defineStyles, radius, size, space } from '~/styles';
+import { defineStyles, size, space } from '~/styles';
 
 interface Props {
   alert: PushNotification;
@@ -25,9 +25,7 @@ export function AlertNotice({
   const { top } = useSafeAreaInsets();
   useAnnouncement(`${title}. ${body}`);
   return (
-    <View
-      role="alert"
-      style={[styles.notice, { top: top + size.bar + space.s }]}>
+    <View role="alert" style={[styles.notice, { top: top + size.bar }]}>
       <Tappable
         aria-label={t('openAlert', { title, body })}
         feedback="dim"
@@ -35,7 +33,7 @@ export function AlertNotice({
         style={styles.target}>
         <Icon name="warning" size={28} color="onDanger" />
         <View style={styles.words}>
-          <Text variant="subheading" color="onDanger" capped numberOfLines={3}>
+          <Text variant="bodyStrong" color="onDanger" capped numberOfLines={3}>
             {title}
           </Text>
           <Text color="onDanger" capped numberOfLines={3}>
@@ -59,13 +57,14 @@ export function AlertNotice({
 }
 
 const useStyles = defineStyles(colors => ({
+  // As high as the Feed's banner for the same alert, so Raise alert stays clear.
   notice: {
     position: 'absolute',
-    left: space.s,
-    right: space.s,
+    left: 0,
+    right: 0,
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    borderRadius: radius.sheet,
+    alignItems: 'center',
+    paddingRight: space.xs,
     backgroundColor: colors.danger,
   },
   target: {
@@ -73,8 +72,8 @@ const useStyles = defineStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
-    padding: space.l,
-    paddingRight: 0,
+    paddingLeft: size.gutter,
+    paddingVertical: 10,
   },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1 },
 }));
