@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 
 import { mostUnits } from '../text/characters';
+import { surelyAccepts } from './accepts';
 import type { Problem } from './problems';
 
 /** Problems are keyed by the field's path; the whole input's path is ''. */
@@ -50,8 +51,10 @@ export function parseInput<Schema extends yup.AnySchema>(
   schema: Schema,
   input: unknown,
 ): Parsed<yup.InferType<Schema>> {
+  const value = tidy(schema, input);
+  if (surelyAccepts(schema, value)) return { ok: true, value };
   try {
-    const value = schema.validateSync(tidy(schema, input), {
+    schema.validateSync(value, {
       strict: true,
       abortEarly: false,
       disableStackTrace: true,
