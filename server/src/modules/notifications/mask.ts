@@ -75,10 +75,12 @@ export function createMask(bodies: string[]): CodeMask {
   );
   const hideCodes = codeHider(secrets.filter(isShortCode));
 
-  const hide = (text: string): string =>
-    secrets.length > 0
-      ? text.normalize().replace(pattern, DOTS).replace(/\S+/g, hideCodes)
-      : text;
+  function hide(text: string): string {
+    if (secrets.length === 0) return text;
+    const rest = text.normalize().replace(pattern, DOTS);
+    // Most texts hold no digit, and so no code.
+    return looksLikeCode(rest) ? rest.replace(/\S+/g, hideCodes) : rest;
+  }
   return {
     hide,
     preview: (text, max = limits.preview) =>

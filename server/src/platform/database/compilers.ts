@@ -37,7 +37,7 @@ function asListTest(node: BinaryOperationNode): ListTest | null {
 export class EachRow {
   constructor(
     readonly columns: string[],
-    readonly rows: object[],
+    readonly rows: Record<string, unknown>[],
   ) {}
 }
 
@@ -45,7 +45,7 @@ export class SqliteCompiler extends SqliteQueryCompiler {
   protected override visitValue(node: ValueNode): void {
     if (!(node.value instanceof EachRow)) return super.visitValue(node);
     this.addParameter(node.value);
-    this.append(`@${node.value.columns.join(', @')}`);
+    this.append(node.value.columns.map(() => '?').join(', '));
   }
 
   protected override visitBinaryOperation(node: BinaryOperationNode): void {

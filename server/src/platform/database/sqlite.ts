@@ -1,4 +1,3 @@
-import Sqlite from 'better-sqlite3';
 import {
   type CompiledQuery,
   type DatabaseConnection,
@@ -9,51 +8,10 @@ import {
   SqliteIntrospector,
   type TransactionSettings,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { Semaphore } from '../semaphore';
-import { EachRow, SqliteCompiler } from './compilers';
-
-const BUSY_TIMEOUT_MS = 10_000;
-
-/** One open handle on the file, which prepares each statement once. */
-class Handle {
-  readonly native: Sqlite.Database;
-  readonly #statements = new LRUCache<string, Sqlite.Statement>({ max: 1000 });
-
-  constructor(file: string) {
-    this.native = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
-    this.native.pragma('journal_mode = WAL');
-    this.native.pragma('synchronous = FULL');
-    this.native.pragma('foreign_keys = ON');
-    // What is erased is overwritten, wherever that costs no further write.
-    this.native.pragma('secure_delete = FAST');
-    // Else each insert of many rows copies the pages that it changes to a file.
-    this.native.pragma('temp_store = MEMORY');
-    // A page that many commits change is then copied back less often.
-    this.native.pragma('wal_autocheckpoint = 4000');
-    this.native.pragma('journal_size_limit = 67108864');
-  }
-
-  prepare(sql: string): Sqlite.Statement {
-    let statement = this.#statements.get(sql);
-    if (!statement) {
-      statement = this.native.prepare(sql);
-      this.#statements.set(sql, statement);
-    }
-    return statement;
-  }
-
-  run<Row>(sql: string, parameters: readonly unknown[] = []): QueryResult<Row> {
-    const statement = this.prepare(sql);
-    if (parameters[0] instanceof EachRow) {
-      for (const row of parameters[0].rows) statement.run(row);
-      return { rows: [] };
-    }
-    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-    const { changes } = statement.run(parameters);
-    return { rows: [], numAffectedRows: BigInt(changes) };
-  }
-}
+import { Checkpoints } from './checkpoints';
+import { SqliteCompiler } from './compilers';
+import { Handle } from './sqlite-handle';
 
 /** What Kysely holds for one statement or one transaction. */
 class Lease implements DatabaseConnection {
@@ -67,7 +25,7 @@ class Lease implements DatabaseConnection {
     if (this.#transaction) return this.#transaction.run(sql, parameters);
     if (!lock.full) return writer.run(sql, parameters);
     // Reads neither wait for an open transaction nor see its writes.
-    if (reader.prepare(sql).readonly) return reader.run(sql, parameters);
+    if (reader.onlyReads(sql)) return reader.run(sql, parameters);
     return lock.run(() => writer.run<Row>(sql, parameters));
   }
 
@@ -99,8 +57,10 @@ class Lease implements DatabaseConnection {
   }
 
   release(): void {
-    if (this.#transaction === this.driver.writer) this.driver.lock.release();
-    else this.#transaction?.native.close();
+    if (this.#transaction === this.driver.writer) {
+      this.driver.checkpoints.startIfDue();
+      this.driver.lock.release();
+    } else this.#transaction?.native.close();
     this.#transaction = null;
   }
 }
@@ -110,10 +70,12 @@ class SqliteDriver implements Driver {
   readonly reader: Handle;
   // Kysely's own mutex wakes every waiter at each release.
   readonly lock = new Semaphore(1);
+  readonly checkpoints: Checkpoints;
 
   constructor(readonly file: string) {
     this.writer = new Handle(file);
     this.reader = new Handle(file);
+    this.checkpoints = new Checkpoints(this.writer, this.lock);
   }
 
   async init(): Promise<void> {}
@@ -139,6 +101,7 @@ class SqliteDriver implements Driver {
   }
 
   async destroy(): Promise<void> {
+    await this.checkpoints.stop();
     await this.lock.run(() => {
       this.reader.native.close();
       this.writer.native.close();
