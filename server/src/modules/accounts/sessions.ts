@@ -4,6 +4,7 @@ import { DAY, MINUTE } from '../../platform/clock';
 import { type Context, perServer } from '../../platform/context';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Tx } from '../../platform/database/database';
+import { mergedRead } from '../../platform/database/together';
 import type { Session } from '../../platform/http/handlers';
 import { hashSecret, newSecret } from '../../platform/ids';
 
@@ -29,11 +30,14 @@ const memoryOf = perServer(({ bus }) => {
   return memory;
 });
 
-const findSession = compiledOnce((db, id: string) =>
-  db
-    .selectFrom('sessions')
-    .select(['userId', 'expiresAt'])
-    .where('id', '=', id),
+const findSession = mergedRead(
+  compiledOnce((db, ids: string[]) =>
+    db
+      .selectFrom('sessions')
+      .select(['id', 'userId', 'expiresAt'])
+      .where('id', 'in', ids),
+  ),
+  session => session.id,
 );
 
 async function readSession(ctx: Context, id: string): Promise<Session | null> {

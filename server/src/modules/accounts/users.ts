@@ -5,6 +5,7 @@ import { flag } from '../../platform/database/columns';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Db, Tx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
+import { mergedRead } from '../../platform/database/together';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 
@@ -52,14 +53,17 @@ export async function createUser(
 function userFinder(
   by: 'id' | 'email',
 ): (db: Db, value: string) => Promise<UserRow | undefined> {
-  const read = compiledOnce((db, value: string) =>
-    db
-      .selectFrom('users')
-      .selectAll()
-      .where(by, '=', value)
-      .where('deletedAt', 'is', null)
-      .$if(db.isTransaction, query => query.forNoKeyUpdate())
-      .$narrowType<{ email: string }>(),
+  const read = mergedRead(
+    compiledOnce((db, values: string[]) =>
+      db
+        .selectFrom('users')
+        .selectAll()
+        .where(by, 'in', values)
+        .where('deletedAt', 'is', null)
+        .$if(db.isTransaction, query => query.forNoKeyUpdate())
+        .$narrowType<{ email: string }>(),
+    ),
+    user => user[by],
   );
   return async (db, value) => (await read(db, value))[0];
 }
@@ -81,17 +85,22 @@ export async function accessAccount(db: Db, userId: string): Promise<UserRow> {
   return user;
 }
 
-const readPushTokens = compiledOnce((db, userId: string) =>
-  db
-    .selectFrom('sessions')
-    .select('pushToken')
-    .where('userId', '=', userId)
-    .orderBy('createdAt'),
+const readPushTokens = mergedRead(
+  compiledOnce((db, userIds: string[]) =>
+    db
+      .selectFrom('sessions')
+      .select(['userId', 'pushToken'])
+      .where('userId', 'in', userIds)
+      .orderBy('createdAt'),
+  ),
+  session => session.userId,
 );
 
 export async function readUser(db: Db, userId: string): Promise<User> {
-  const user = await accessAccount(db, userId);
-  const sessions = await readPushTokens(db, userId);
+  const [user, sessions] = await Promise.all([
+    accessAccount(db, userId),
+    readPushTokens(db, userId),
+  ]);
   return {
     id: user.id,
     email: user.email,

@@ -11,6 +11,7 @@ import { iso } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
+import { mergedRead } from '../../platform/database/together';
 import { newId } from '../../platform/ids';
 import { mapPage, type PageQuery, readPage } from '../../platform/paging';
 import type { CommunityRow } from './access';
@@ -88,15 +89,18 @@ export async function listAllCommunities(
   return mapPage(page, toCommunity);
 }
 
-const readResidences = compiledOnce((db, userId: string) =>
-  db
-    .selectFrom('memberships')
-    .innerJoin('communities', 'communities.id', 'memberships.communityId')
-    .selectAll(['memberships', 'communities'])
-    .where('userId', '=', userId)
-    .where('status', '=', 'active')
-    .orderBy('joinedAt')
-    .orderBy('communityId'),
+const readResidences = mergedRead(
+  compiledOnce((db, userIds: string[]) =>
+    db
+      .selectFrom('memberships')
+      .innerJoin('communities', 'communities.id', 'memberships.communityId')
+      .selectAll(['memberships', 'communities'])
+      .where('userId', 'in', userIds)
+      .where('status', '=', 'active')
+      .orderBy('joinedAt')
+      .orderBy('communityId'),
+  ),
+  row => row.userId,
 );
 
 export async function listResidences(

@@ -1,5 +1,7 @@
 import type { ChangeTopic, Role } from '@doorstep/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db, Tx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import type { CommunityRow } from './access';
@@ -31,18 +33,24 @@ export function findMembership(
     .executeTakeFirst();
 }
 
+// As one text: a driver takes far longer over thousands of rows.
+const readMemberIds = compiledOnce(
+  (db, communityId: string, role: Role | null) =>
+    db
+      .selectFrom('memberships')
+      .select(sql<string | null>`string_agg("userId", ' ')`.as('ids'))
+      .where('communityId', '=', communityId)
+      .where('status', '=', 'active')
+      .$if(role !== null, query => query.where('role', '=', role)),
+);
+
 export async function activeMemberIds(
   db: Db,
   communityId: string,
   role?: Role,
 ): Promise<string[]> {
-  let query = db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('communityId', '=', communityId)
-    .where('status', '=', 'active');
-  if (role) query = query.where('role', '=', role);
-  return (await query.execute()).map(row => row.userId);
+  const [members] = await readMemberIds(db, communityId, role ?? null);
+  return members?.ids?.split(' ') ?? [];
 }
 
 export function referentIds(db: Db, communityId: string): Promise<string[]> {

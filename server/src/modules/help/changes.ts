@@ -18,8 +18,6 @@ export function announceRequest(ctx: Context, tx: Tx, row: RequestRow): void {
       presentPreviews(ctx, row.communityId, [row]),
     ]);
     if (request) ctx.bus.publish(memberIds, { type: 'help', request });
-    // Other servers hear of it before the writer can ask them for the list.
-    await ctx.bus.flush();
   });
 }
 

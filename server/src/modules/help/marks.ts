@@ -1,6 +1,8 @@
 import type { HelpActivity } from '@doorstep/contract';
+import { sql } from 'kysely';
 import { MINUTE } from '../../platform/clock';
 import { flag } from '../../platform/database/columns';
+import { compiledOnce } from '../../platform/database/compiled';
 import type { Db, Tx } from '../../platform/database/database';
 
 const MOST_COUNTED = 100;
@@ -9,23 +11,18 @@ const MOST_COUNTED = 100;
 export const MAIL_DELAY_MS = 10 * MINUTE;
 
 /** Open requests by others, newer than the member's last look at the list, that they have not opened. */
-async function countUnseen(
-  db: Db,
-  userId: string,
-  communityId: string,
-): Promise<number> {
-  const visit = await db
+const countUnseen = compiledOnce((db, userId: string, communityId: string) => {
+  const lastLook = db
     .selectFrom('helpVisits')
     .select('seenUpTo')
     .where('userId', '=', userId)
-    .where('communityId', '=', communityId)
-    .executeTakeFirst();
-  const unseen = await db
+    .where('communityId', '=', communityId);
+  const unseen = db
     .selectFrom('helpRequests')
     .select('createdAt')
     .where('communityId', '=', communityId)
     .where('status', '=', 'open')
-    .where('createdAt', '>', visit?.seenUpTo ?? 0)
+    .where('createdAt', '>', db.fn.coalesce(lastLook, sql.lit(0)))
     .where('authorId', '<>', userId)
     .where(({ not, exists, selectFrom }) =>
       not(
@@ -38,18 +35,14 @@ async function countUnseen(
       ),
     )
     .orderBy('createdAt', 'desc')
-    .limit(MOST_COUNTED)
-    .execute();
-  return unseen.length;
-}
+    .limit(MOST_COUNTED);
+  return db
+    .selectFrom(unseen.as('unseen'))
+    .select(({ fn }) => fn.countAll<number>().as('count'));
+});
 
-export async function readActivity(
-  db: Db,
-  userId: string,
-  communityId: string,
-): Promise<HelpActivity> {
-  const [unseenRequests, unreadReplies] = await Promise.all([
-    countUnseen(db, userId, communityId),
+const countUnreadReplies = compiledOnce(
+  (db, userId: string, communityId: string) =>
     db
       .selectFrom('helpReplies')
       .innerJoin('helpRequests', 'helpRequests.id', 'requestId')
@@ -57,10 +50,19 @@ export async function readActivity(
       .where('unreadBy', '=', userId)
       .where('communityId', '=', communityId)
       .groupBy('requestId')
-      .orderBy('requestId', 'desc')
-      .execute(),
+      .orderBy('requestId', 'desc'),
+);
+
+export async function readActivity(
+  db: Db,
+  userId: string,
+  communityId: string,
+): Promise<HelpActivity> {
+  const [[unseen], unreadReplies] = await Promise.all([
+    countUnseen(db, userId, communityId),
+    countUnreadReplies(db, userId, communityId),
   ]);
-  return { unseenRequests, unreadReplies };
+  return { unseenRequests: unseen?.count ?? 0, unreadReplies };
 }
 
 export async function markSeen(

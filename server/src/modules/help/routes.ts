@@ -1,12 +1,12 @@
-import { type HelpDetail, limits } from '@doorstep/contract';
+import type { HelpDetail, HelpRequest, Page } from '@doorstep/contract';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/database/database';
+import { sharedRead } from '../../platform/database/together';
 import type { RouteHandlers } from '../../platform/http/handlers';
 import { accessCommunity } from '../communities';
 import { accessRequest } from './access';
 import { announceMark } from './changes';
 import { markRead, markSeen, readActivity, setMuted } from './marks';
-import { shareFrontPage } from './frontPage';
 import { listReplies, listRequests } from './queries';
 import {
   presentDetail,
@@ -24,6 +24,9 @@ import {
 } from './requests';
 import { findSimilar } from './search/similar';
 
+/** A push sends many members to the same page at once. */
+const sharePage = sharedRead<Page<HelpRequest>>();
+
 async function answerWith(
   ctx: Context,
   userId: string,
@@ -35,13 +38,10 @@ async function answerWith(
 export const routes: RouteHandlers = {
   async listHelp(ctx, { userId, params: { communityId }, query }) {
     await accessCommunity(ctx.db, userId, communityId);
-    const read = () => listRequests(ctx, userId, communityId, query);
-    const { status = 'open', limit = limits.pageSize, ...others } = query;
-    const isFrontPage =
-      status === 'open' &&
-      limit === limits.pageSize &&
-      Object.values(others).every(value => value == null);
-    return isFrontPage ? shareFrontPage(ctx, communityId, read) : read();
+    const asker = query.only === 'mine' ? userId : null;
+    return sharePage(ctx.db, JSON.stringify([communityId, asker, query]), () =>
+      listRequests(ctx, userId, communityId, query),
+    );
   },
   async listSimilarHelp(ctx, { userId, params: { communityId }, query }) {
     await accessCommunity(ctx.db, userId, communityId);

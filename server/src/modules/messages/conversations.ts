@@ -124,21 +124,21 @@ const readLatest = compiledOnce(
     beforeId: string,
     limit: number,
   ) => {
+    // With one person, a sum keeps the planner off the index of all by time.
+    const time = otherId
+      ? sql<number>`"threads"."lastMessageAt" + 0`
+      : sql.ref<number>('threads.lastMessageAt');
     let query = conversationsIn(db)
       .where('threads.userId', '=', userId)
-      .where('threads.lastMessageAt', '>', 0)
-      .where(({ eb, refTuple, tuple }) =>
-        eb(
-          refTuple('threads.lastMessageAt', 'threads.id'),
-          '<',
-          tuple(beforeTime, beforeId),
-        ),
+      .where(time, '>', 0)
+      .where(
+        sql<boolean>`(${time}, "threads"."id") < (${beforeTime}, ${beforeId})`,
       );
     if (communityId)
       query = query.where('threads.communityId', '=', communityId);
     if (otherId) query = query.where('threads.otherId', '=', otherId);
     return query
-      .orderBy('threads.lastMessageAt', 'desc')
+      .orderBy(time, 'desc')
       .orderBy('threads.id', 'desc')
       .limit(limit);
   },

@@ -23,6 +23,8 @@ type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;
 
 const BODY_LIMITS = { none: 64 << 10, session: 4 << 20, editor: 32 << 20 };
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
 /** Also served at the root, where monitors and tools look first. */
 const AT_ROOT: RouteName[] = ['getHealth', 'getOpenApi'];
 
@@ -77,6 +79,16 @@ function checkedParams(request: FastifyRequest): Record<string, string> {
   return params;
 }
 
+let latest: { answer: unknown; json: Buffer } | undefined;
+
+/** Calls that shared a read are answered one after another, with the same bytes. */
+function toJson(answer: unknown): Buffer {
+  if (!latest || latest.answer !== answer) {
+    latest = { answer, json: Buffer.from(JSON.stringify(answer)) };
+  }
+  return latest.json;
+}
+
 function addRoute(
   ctx: Context,
   app: FastifyInstance,
@@ -105,7 +117,8 @@ function addRoute(
         const { headers, content } = answer as Download;
         return reply.headers(headers).send(content);
       }
-      return route.response ? reply.send(answer) : reply.code(204).send();
+      if (!route.response) return reply.code(204).send();
+      return reply.type(JSON_TYPE).send(toJson(answer));
     },
   });
 }

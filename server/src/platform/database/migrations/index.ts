@@ -10,6 +10,7 @@ import { createFeed } from './feed';
 import { createFiles } from './files';
 import { createHelp } from './help';
 import { createInfo } from './info';
+import { indexLookups } from './lookups';
 import { createModeration } from './moderation';
 import { createMessages } from './messages';
 import { createNotifications } from './notifications';
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   messages: createMessages,
   claims: createClaims,
   eventChannel: createEventChannel,
+  lookups: indexLookups,
 };

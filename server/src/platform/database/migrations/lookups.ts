@@ -1,0 +1,15 @@
+import type { Migration } from '../columns';
+
+/** SQLite keeps no statistics here, and picks the index with the most equal columns. */
+export const indexLookups: Migration = async ({ schema }) => {
+  await schema
+    .createIndex('membershipsByCommunity')
+    .on('memberships')
+    .columns(['communityId', 'status', 'userId', 'role'])
+    .execute();
+  await schema
+    .createIndex('helpRequestsByAuthorAndStatus')
+    .on('helpRequests')
+    .columns(['authorId', 'communityId', 'status', 'createdAt'])
+    .execute();
+};
