@@ -204,3 +204,32 @@ test('someone pestered by a hidden neighbour blocks them from the reply, and a r
   await press(admin, 'Message Ben');
   await expect(admin.getByText('Say hello to Ben.')).toBeVisible();
 });
+
+test.describe('with mail', () => {
+  test.use({ serverOptions: { mail: true } });
+
+  test('an invitation follows the mailed link into another browser', async ({
+    server,
+    community,
+    open,
+  }) => {
+    const { code } = await community.referent.call('createInvite', {
+      params: community.params,
+    });
+    const first = await open(null, `/join#code=${code}`);
+    await press(first, 'Create account');
+    await press(first, 'Use an e-mail link instead');
+    await expectScreen(first, 'Sign in by e-mail');
+    await type(first, 'E-mail', 'odette@example.org');
+    await press(first, 'Send the link');
+
+    const other = await open(
+      null,
+      (await server.mailbox.next('odette@example.org')).link,
+    );
+    await press(other, 'Continue to Doorstep');
+    await type(other, 'Display name', 'Odette');
+    await press(other, 'Confirm and join');
+    await expectScreen(other, 'Feed');
+  });
+});

@@ -85,6 +85,10 @@ export const accountRoutes = defineRoutes({
     body: field.input({
       email: field.email(),
       purpose: field.choice(linkPurposes).optional(),
+      /** A code that the link then opens, in whichever browser the mail chooses. */
+      invitation: field
+        .optionalText(limits.inviteCodeLength)
+        .matches(/^\w+$/, { message: problem('invalid') }),
     }),
   },
   redeemLink: {

@@ -157,6 +157,13 @@ test('a second community of the same name needs a yes at a terminal, and warns a
   expect((await site.run([...create, '--city', 'Lille'])).stderr).toBe('');
 });
 
+test('a command that starts new data says so, once', async () => {
+  const site = await install(null);
+  const notice = `Starting new data in ${site.dataDir}.`;
+  expect((await site.run(['editor-token'])).stderr).toContain(notice);
+  expect((await site.run(['editor-token'])).stderr).not.toContain(notice);
+});
+
 test('several processes that meet empty data at once migrate it once', async () => {
   const site = await install();
   const outcomes = await Promise.all(

@@ -12,7 +12,12 @@ import type { Context } from '../platform/context';
 import { HostError } from '../platform/host-error';
 import { accepted } from '../platform/refusal';
 import { accountOf } from './accounts';
-import { type DataOptions, withContext, withExistingData } from './options';
+import {
+  type DataOptions,
+  mentionNewData,
+  withContext,
+  withExistingData,
+} from './options';
 
 interface JsonOption {
   json?: boolean;
@@ -57,6 +62,7 @@ async function checkNamesakes(
 
 export async function create(options: DataOptions & JsonOption): Promise<void> {
   const input = accepted(parseInput(communityInput, options));
+  if (!options.json) mentionNewData(options);
   const { community, founderCode } = await withContext(options, async ctx => {
     await checkNamesakes(await findNamesakes(ctx.db, input), options);
     return createCommunity(ctx, input);

@@ -3,7 +3,12 @@ import { limits } from '@doorstep/contract';
 import { issueEditorToken, loadImporter } from '../modules/editor';
 import { iso } from '../platform/clock';
 import { cannot, HostError } from '../platform/host-error';
-import { type DataOptions, withContext, withExistingData } from './options';
+import {
+  type DataOptions,
+  mentionNewData,
+  withContext,
+  withExistingData,
+} from './options';
 
 interface ImportOptions extends DataOptions {
   dryRun?: boolean;
@@ -15,6 +20,7 @@ interface ImportOptions extends DataOptions {
 export async function editorToken(
   options: DataOptions & { revokeOthers?: boolean },
 ): Promise<void> {
+  mentionNewData(options);
   console.log(
     await withContext(options, ctx => issueEditorToken(ctx, options)),
   );

@@ -60,13 +60,25 @@ export async function withContext<Result>(
   }
 }
 
+function hasData({ databaseUrl, dataDir }: Settings): boolean {
+  return Boolean(databaseUrl) || existsSync(join(dataDir, SQLITE_FILE));
+}
+
 /** A mistyped --data must not be taken for a new, empty server. */
-export function requireData({ databaseUrl, dataDir }: Settings): void {
-  if (!databaseUrl && !existsSync(join(dataDir, SQLITE_FILE))) {
-    throw new HostError(
-      `There is no Doorstep data in ${dataDir}. Name the folder with --data, or set DATABASE_URL.`,
-    );
-  }
+export function requireData(settings: Settings): void {
+  if (hasData(settings)) return;
+  throw new HostError(
+    `There is no Doorstep data in ${settings.dataDir}. Name the folder with --data, or set DATABASE_URL.`,
+  );
+}
+
+/** For the commands that may come before the first `serve`. */
+export function mentionNewData(options: DataOptions): void {
+  const settings = settingsFor(options);
+  if (hasData(settings)) return;
+  console.error(
+    `Starting new data in ${settings.dataDir}. If your server uses another folder, run this again with its --data.`,
+  );
 }
 
 export function withExistingData<Result>(

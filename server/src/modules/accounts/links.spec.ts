@@ -33,6 +33,22 @@ describe('signing in by mail', () => {
     ).toBe('link_invalid');
   });
 
+  test('a link carries an invitation code, and no other text', async () => {
+    const email = newAddress();
+    await visitor.call('requestLink', {
+      body: { email, invitation: 'TG35BPH8' },
+    });
+    const { link, token } = await server.mailbox.next(email);
+    expect(link).toBe(
+      `https://doorstep.example/link#token=${token}&next=%2Fjoin%3Fcode%3DTG35BPH8`,
+    );
+    expect(
+      await visitor.refusal('requestLink', {
+        body: { email, invitation: 'a.co/pay' },
+      }),
+    ).toMatchObject({ status: 422 });
+  });
+
   test('used five times at once, it signs in once', async () => {
     const { token } = await askForMail(newAddress());
     const answers = await Promise.all(

@@ -64,6 +64,7 @@ export async function mailLink(
   address: string,
   asked: Exclude<Purpose, 'recovery'>,
   language: Language,
+  invitation?: string | null,
 ): Promise<void> {
   if (!ctx.mail.enabled) throw new Refusal('mail_unavailable');
   const email = normaliseEmail(address);
@@ -80,8 +81,11 @@ export async function mailLink(
       codeHash: hashSecret(code),
       expiresAt,
     });
+    const next = invitation
+      ? `&next=${encodeURIComponent(`/join?code=${invitation}`)}`
+      : '';
     const text = [
-      t(language, `${wording}.body`, { link, code }),
+      t(language, `${wording}.body`, { link: link + next, code }),
       t(language, 'ending', { minutes: limits.linkLifeMs / MINUTE }),
     ].join('\n\n');
     const subject = t(language, `${wording}.subject`);

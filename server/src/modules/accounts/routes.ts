@@ -21,7 +21,13 @@ export const routes: RouteHandlers = {
   signIn: (ctx, { body }) => signIn(ctx, body),
 
   requestLink: (ctx, { body, language }) =>
-    mailLink(ctx, body.email, body.purpose ?? 'sign_in', language),
+    mailLink(
+      ctx,
+      body.email,
+      body.purpose ?? 'sign_in',
+      language,
+      body.invitation,
+    ),
 
   redeemLink: (ctx, { body, language }) => redeemLink(ctx, body, language),
 

@@ -9,12 +9,12 @@ import {
   ScrollScreen,
   useSchemaForm,
 } from '~/common/ui';
-import { useServices } from '~/services';
 import { AddressField } from '../components/AccountFields';
 import { CodeSignInForm } from '../components/CodeSignInForm';
 import { MailSent } from '../components/MailSent';
 import { NewPasswordForm } from '../components/NewPasswordForm';
 import { useAuthOptions } from '../hooks/useAuthOptions';
+import { useMailLink } from '../hooks/useMailLink';
 import { useTypedAddress } from '../hooks/useTypedAddress';
 
 /** Mails a link and a code, to sign in or to set a new password, and then takes the code. */
@@ -22,15 +22,13 @@ export function RequestLinkScreen({
   route,
 }: ScreenProps<'RequestLink'>): ReactElement {
   const { t } = useTranslation('accounts');
-  const { api } = useServices();
   const mail = useAuthOptions().data?.mail;
   const [typedBefore] = useTypedAddress();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const purpose = route.params?.purpose === 'password' ? 'password' : 'sign_in';
   const form = useSchemaForm(routes.requestLink.body, { email: typedBefore });
 
-  const send = (email: string): Promise<unknown> =>
-    api.call('requestLink', { body: { email, purpose } });
+  const send = useMailLink(purpose);
   const submit = form.submitWith(async ({ email }) => {
     await send(email);
     setSentTo(email);

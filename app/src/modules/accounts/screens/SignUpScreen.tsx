@@ -19,6 +19,7 @@ import {
 } from '../components/AccountFields';
 import { MailSent } from '../components/MailSent';
 import { useAuthOptions } from '../hooks/useAuthOptions';
+import { useMailLink } from '../hooks/useMailLink';
 import { useTypedAddress } from '../hooks/useTypedAddress';
 
 /** The demo's mail goes to a terminal, so it takes an address on trust. */
@@ -45,8 +46,8 @@ export function SignUpScreen({
   const address = useWatch({ control: form.control, name: 'email' }).trim();
   const awaitingCode = sentTo === address;
 
-  const sendCode = (): Promise<unknown> =>
-    api.call('requestLink', { body: { email: address, purpose: 'sign_up' } });
+  const mailLink = useMailLink('sign_up');
+  const sendCode = (): Promise<unknown> => mailLink(address);
 
   const submit = form.submitWith(async body => {
     const needsCode = provesAddress(
