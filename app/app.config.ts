@@ -23,7 +23,8 @@ const config: ExpoConfig = {
       monochromeImage: mark,
       backgroundColor: blue,
     },
-    // The cache holds door codes and private messages.
+    // The cache holds door codes and private messages. A transfer to a new phone
+    // ignores this, and follows expo-secure-store's rules, which take no file.
     allowBackup: false,
     // Expo's template asks for these; Doorstep uses none of them.
     blockedPermissions: [
@@ -43,6 +44,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', bundler: 'metro' },
   plugins: [
+    './plugins/withoutIosBackups',
+    './plugins/withoutAndroidReporting',
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [
       'expo-splash-screen',

@@ -24,6 +24,7 @@ function expo(cli: string, args: string[], cwd: string): string {
 }
 
 const read = (file: string) => readFileSync(join(project, file), 'utf8');
+const androidManifest = () => read('android/app/src/main/AndroidManifest.xml');
 
 function permissionsIn(manifest: string, removed: boolean): string[] {
   const tags = manifest.match(/<uses-permission[^>]*>/g) ?? [];
@@ -56,7 +57,7 @@ function libraryManifests(): string[] {
 beforeAll(() => {
   rmSync(project, { recursive: true, force: true });
   mkdirSync(project, { recursive: true });
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
     cpSync(join(app, name), join(project, name), { recursive: true });
   }
   expo('cli', ['prebuild', '--no-install'], project);
@@ -65,7 +66,7 @@ beforeAll(() => {
 afterAll(() => rmSync(project, { recursive: true, force: true }));
 
 test('Android asks only for the network, the camera and, on old versions, photos', () => {
-  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const manifest = androidManifest();
   const blocked = permissionsIn(manifest, true);
   const asked = [manifest, ...libraryManifests()].flatMap(each =>
     permissionsIn(each, false),
@@ -102,4 +103,56 @@ test('iOS asks only for the camera and photos, and says why in both languages', 
     expect(french).toContain(key);
   }
   expect(plist).toContain('<string>doorstep</string>');
+});
+
+test('Android puts no file in a backup, or in a transfer to a new phone', () => {
+  expect(androidManifest()).toContain('android:allowBackup="false"');
+  const [, name] = /dataExtractionRules="@xml\/(\w+)"/.exec(androidManifest())!;
+  const rules = readFileSync(
+    join(
+      root,
+      `node_modules/expo-secure-store/android/src/main/res/xml/${name}.xml`,
+    ),
+    'utf8',
+  );
+  const [, transfer] = /<device-transfer>(.*)<\/device-transfer>/s.exec(rules)!;
+  // With any `include`, all that is not included stays behind.
+  expect(transfer!.match(/<include domain="\w+"/g)).toEqual([
+    '<include domain="sharedpref"',
+  ]);
+  expect(transfer).toContain('<exclude domain="sharedpref" path="SecureStore"');
+});
+
+test('iOS marks the folders of the outbox as not for backup, before the app starts', () => {
+  const [beforeStart] = read('ios/Doorstep/AppDelegate.swift').split(
+    'startReactNative',
+  );
+  const storage = readFileSync(
+    join(app, 'src/services/device/accountStorage.ts'),
+    'utf8',
+  );
+  const folders = [...storage.matchAll(/Paths\.document, '(\w+)'/g)];
+  expect(folders).toHaveLength(storage.split('Paths.document').length - 1);
+  const [, marked] =
+    /didFinishLaunching.*for name in \[(.*?)\].*isExcludedFromBackup = true.*setResourceValues/s.exec(
+      beforeStart!,
+    )!;
+  expect(JSON.parse(`[${marked}]`)).toEqual([
+    ...folders.map(([, name]) => name),
+    'mmkv',
+  ]);
+});
+
+test("Android's web view and Sentry report nothing by themselves", () => {
+  for (const [name, value] of [
+    ['android.webkit.WebView.EnableSafeBrowsing', false],
+    ['android.webkit.WebView.MetricsOptOut', true],
+    ['io.sentry.anr.enable', false],
+  ]) {
+    expect(androidManifest()).toContain(`"${name}" android:value="${value}"`);
+  }
+});
+
+test("Android's Back reaches the app's handlers", () => {
+  expect(androidManifest()).toContain('enableOnBackInvokedCallback="false"');
 });
