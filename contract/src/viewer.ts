@@ -11,7 +11,8 @@ export interface ViewerRequest {
   colors: { page: string; ground: string; text: string; border: string };
 }
 
-export type ViewerFailure = 'offline' | 'missing' | 'locked' | 'unreadable';
+export type ViewerFailure =
+  'offline' | 'missing' | 'locked' | 'unreadable' | 'interrupted';
 
 export type ViewerEvent =
   | { type: 'ready' }

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { renderWithServices } from '~/testing';
 import { DocumentViewer } from './DocumentViewer';
 
@@ -34,16 +35,48 @@ it('hands the token to our own page by message, and lets no other page load', as
   ).toBe(false);
 
   tell({ type: 'ready' });
-  const postMessage = jest.fn();
-  new Function('window', 'location', mockInject.mock.lastCall[0])(
-    { postMessage },
-    { origin: 'ours' },
-  );
-  expect(postMessage).toHaveBeenCalledWith(
-    expect.objectContaining({ token, fileUrl: '/api/v1/files/f1' }),
-    'ours',
-  );
+  function postedOn(origin: string) {
+    const postMessage = jest.fn();
+    new Function('window', 'location', mockInject.mock.lastCall[0])(
+      { postMessage },
+      { origin },
+    );
+    return postMessage.mock.calls;
+  }
+  expect(postedOn('https://doorstep.test')).toEqual([
+    [
+      expect.objectContaining({ token, fileUrl: '/api/v1/files/f1' }),
+      'https://doorstep.test',
+    ],
+  ]);
+  expect(postedOn('https://example.org')).toEqual([]);
 });
+
+it("hands no address to another app, through the library's own filter", async () => {
+  const { view } = await openViewer();
+  const shared = jest.requireActual('react-native-webview/lib/WebViewShared');
+  const load = jest.fn();
+  jest.spyOn(Linking, 'canOpenURL').mockResolvedValue(true);
+  shared.createOnShouldStartLoadWithRequest(
+    load,
+    view.originWhitelist ?? shared.defaultOriginWhitelist,
+    view.onShouldStartLoadWithRequest,
+  )({ nativeEvent: { url: 'sms:123', lockIdentifier: 1 } });
+  expect(load).toHaveBeenCalledWith(false, 'sms:123', 1);
+  expect(Linking.canOpenURL).not.toHaveBeenCalled();
+});
+
+it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'opens a new view after the system ended the page: %s',
+  async event => {
+    const { view, tell } = await openViewer();
+    tell({ type: 'shown' });
+    act(() => view[event]());
+    expect(screen.queryByTestId('web view')).toBeNull();
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    expect(screen.getByTestId('web view')).toBeOnTheScreen();
+  },
+);
 
 it('says when a document needs a password', async () => {
   const { tell } = await openViewer();

@@ -51,7 +51,7 @@ export function DocumentViewer({
         title={t('viewer.failed')}
         message={t(`viewer.${stage}`)}
         action={
-          stage === 'offline'
+          stage === 'offline' || stage === 'interrupted'
             ? { label: t('common:retry'), onPress: () => setStage('opening') }
             : undefined
         }
