@@ -37,3 +37,8 @@ test("plurals follow the language's rules without the engine's help", async () =
     '0 non lu',
   );
 });
+
+test("a zone that the phone does not know gives way to the phone's own", () => {
+  const { time } = renderHook(useDates).result.current;
+  expect(time(0, 'Europe/Newly_Named')).toBe(time(0));
+});

@@ -45,6 +45,18 @@ function isThisYear(moment: Moment): boolean {
   return new Date(moment).getFullYear() === new Date().getFullYear();
 }
 
+function createFormatter(
+  tag: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(tag, options);
+  } catch {
+    // A phone knows only the zones of its system's release. Its own is nearly always the building's.
+    return new Intl.DateTimeFormat(tag, { ...options, timeZone: undefined });
+  }
+}
+
 function createDateFormats(language: string): DateFormats {
   const tag = regionalTag(language);
   const t = i18n.getFixedT(language, 'common');
@@ -53,8 +65,7 @@ function createDateFormats(language: string): DateFormats {
 
   function format(moment: Moment, options: Intl.DateTimeFormatOptions): string {
     const key = JSON.stringify(options);
-    const formatter =
-      formatters.get(key) ?? new Intl.DateTimeFormat(tag, options);
+    const formatter = formatters.get(key) ?? createFormatter(tag, options);
     formatters.set(key, formatter);
     return formatter.format(new Date(moment));
   }
