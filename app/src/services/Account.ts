@@ -45,7 +45,7 @@ export class Account {
         onTokenRejected: () => session.expire(token),
       }),
       outbox: new Outbox(device, storage, kinds, () => services),
-      drafts: new Drafts(storage.kept),
+      drafts: new Drafts(storage, () => device.uuid()),
       push: new LocalPushGateway(device, storage.kept, async token => {
         if (session.state.get().user?.pushTokens.includes(token)) return;
         await api.call('setPushToken', { body: { token } });

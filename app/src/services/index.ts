@@ -4,7 +4,7 @@ export { createDevice } from './device/createDevice';
 export { pickDocument } from './files/pickDocument';
 export { pickPhoto } from './files/pickPhoto';
 export { useFileSource } from './files/useFileSource';
-export { useDraft } from './hooks/useDraft';
+export { useDraft, useDraftFile } from './hooks/useDraft';
 export { useIsInForeground } from './hooks/useIsInForeground';
 export { useIsOffline } from './hooks/useIsOffline';
 export {

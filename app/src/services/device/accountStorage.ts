@@ -1,17 +1,21 @@
 import { getRandomBytes, randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
+import { Turns } from '../util/Turns';
 import { secrets } from './secrets';
-import type { AccountStorage, Shelf } from './types';
+import type { AccountStorage, AttachmentShelf, Shelf } from './types';
 
 const AES_256_KEY_BYTES = 32;
 
-/** Where the pickers and the data export leave their copies. */
+const RELEASED_FOLDER = 'released';
+
+/** Unencrypted copies that nothing needs once the app has ended. */
 const SCRATCH_FOLDERS = [
   'ImagePicker',
   'ImageManipulator',
   'DocumentPicker',
   'exports',
+  RELEASED_FOLDER,
 ];
 
 interface Lock {
@@ -52,9 +56,45 @@ function erase(...folders: Directory[]): void {
   for (const folder of folders) if (folder.exists) folder.delete();
 }
 
+function eraseScratch(): void {
+  erase(...SCRATCH_FOLDERS.map(name => new Directory(Paths.cache, name)));
+}
+
+/**
+ * An open form may hold the path of a file that was sent meanwhile, and attach
+ * it again. So a removed file waits in the caches folder until the next start.
+ */
+function attachmentsIn(folder: () => Directory): AttachmentShelf {
+  const turns = new Turns();
+  const released = new Directory(Paths.cache, RELEASED_FOLDER);
+  // Looked up at each use, since iOS moves the app's folders when it updates.
+  const fileOf = (key: string): File => new File(folder(), `attachment-${key}`);
+  return {
+    put: (key, { uri }) =>
+      turns.take('files', async () => {
+        const file = new File(uri);
+        const source = file.exists ? file : new File(released, file.name);
+        await source.copy(fileOf(key), { overwrite: true });
+      }),
+    async get(key) {
+      const file = fileOf(key);
+      return file.exists ? { uri: file.uri } : null;
+    },
+    remove: key =>
+      turns.take('files', async () => {
+        const file = fileOf(key);
+        if (!file.exists) return;
+        released.create({ idempotent: true });
+        await file.move(new File(released, file.name), { overwrite: true });
+      }),
+  };
+}
+
 export async function openAccountStorage(
   userId: string,
 ): Promise<AccountStorage> {
+  eraseScratch();
+  // The system never purges this folder. `plugins/withoutIosBackups.ts` keeps it out of backups.
   const keptFolder = new Directory(Paths.document, 'accounts', userId);
   // The system leaves this folder out of backups, and empties it when short of room.
   const cacheFolder = new Directory(Paths.cache, 'accounts', userId);
@@ -86,32 +126,17 @@ export async function openAccountStorage(
     if (isWiped) throw new Error('This account was removed from the device');
     return value;
   };
-  // Looked up at each use, since iOS moves the app's folders when it updates.
-  const attachment = (key: string): File =>
-    new File(unlessWiped(keptFolder), `attachment-${key}`);
 
   return {
     kept: shelfOver(() => unlessWiped(kept)),
     cache: shelfOver(() => unlessWiped(cache)),
-    attachments: {
-      put: async (key, file) => new File(file.uri).copy(attachment(key)),
-      async get(key) {
-        const file = attachment(key);
-        return file.exists ? { uri: file.uri } : null;
-      },
-      async remove(key) {
-        const file = attachment(key);
-        if (file.exists) file.delete();
-      },
-    },
+    attachments: attachmentsIn(() => unlessWiped(keptFolder)),
     async wipe() {
       isWiped = true;
       kept.clearAll();
       cache.clearAll();
-      const scratch = SCRATCH_FOLDERS.map(
-        name => new Directory(Paths.cache, name),
-      );
-      erase(keptFolder, cacheFolder, ...scratch);
+      erase(keptFolder, cacheFolder);
+      eraseScratch();
       await secrets.remove(lockName);
     },
   };

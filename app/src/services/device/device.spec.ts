@@ -1,6 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as SecureStore from 'expo-secure-store';
+import { AppState, type AppStateStatus } from 'react-native';
 import * as MMKV from 'react-native-mmkv';
+import { createWorld } from '~/testing/fakeWorld';
+import { Drafts } from '../drafts/Drafts';
+import { OutboxStore } from '../outbox/OutboxStore';
 import { openAccountStorage } from './accountStorage';
 import { createDevice } from './createDevice';
 import { checkedServerUrl } from './serverUrl';
@@ -34,7 +38,20 @@ jest.mock('expo-file-system', () => {
       return mockPaths.has(this.uri);
     }
     create = () => mockPaths.add(this.uri);
-    copy = async (to: Entry) => to.create();
+    get name() {
+      return this.uri.split('/').at(-1);
+    }
+    copy = async (to: Entry, { overwrite = false } = {}) => {
+      const folder = to.uri.replace(/\/[^/]+$/, '');
+      if (!this.exists || !mockPaths.has(folder)) throw new Error('Not found');
+      if (to.exists && !overwrite) throw new Error('Already exists');
+      to.create();
+    };
+    move = async (to: Entry, options) => {
+      await this.copy(to, options);
+      this.delete();
+      this.uri = to.uri;
+    };
     delete = () =>
       mockPaths.forEach(
         path => path.startsWith(this.uri) && mockPaths.delete(path),
@@ -54,6 +71,11 @@ const photo = {
   name: '1.jpg',
   mimeType: 'image/jpeg',
 };
+
+function pickPhoto() {
+  mockPaths.add('file:///Caches/ImagePicker').add(photo.uri);
+  return photo;
+}
 
 beforeEach(() => {
   mockKeychain.clear();
@@ -78,7 +100,7 @@ test('encrypts with a key from the secure store, and keeps the cache where no ba
 });
 
 test('a secure store that throws costs neither the key nor a queued photo', async () => {
-  await (await openAccountStorage('me')).attachments.put('1', photo);
+  await (await openAccountStorage('me')).attachments.put('1', pickPhoto());
   const keys = [...mockKeychain];
   jest
     .mocked(SecureStore.getItemAsync)
@@ -88,6 +110,83 @@ test('a secure store that throws costs neither the key nor a queued photo', asyn
   expect(
     await (await openAccountStorage('me')).attachments.get('1'),
   ).not.toBeNull();
+});
+
+test('a file that was sent while its form was open can be attached again', async () => {
+  const { attachments } = await openAccountStorage('me');
+  await attachments.put('1', pickPhoto());
+  const heldByForm = { ...photo, ...(await attachments.get('1')) };
+  await Promise.all([
+    attachments.remove('1'),
+    attachments.put('2', heldByForm),
+  ]);
+  expect(await attachments.get('1')).toBeNull();
+  expect(await attachments.get('2')).not.toBeNull();
+});
+
+test('no unencrypted copy of a sent photo outlives the next start', async () => {
+  const { attachments } = await openAccountStorage('me');
+  await attachments.put('1', pickPhoto());
+  await attachments.remove('1');
+  await attachments.remove('1');
+  await openAccountStorage('me');
+  expect([...mockPaths].filter(path => !path.endsWith('/me'))).toEqual([]);
+});
+
+test('opens the outbox, draft and photo that 1.0.0 stored', async () => {
+  const folder = 'file:///My%20Documents/accounts/me';
+  const lock = { id: 'lock', encryptionKey: 'k'.repeat(32) };
+  mockKeychain.set('doorstep.storage.me', JSON.stringify(lock));
+  mockPaths.add(folder).add(`${folder}/attachment-a1`);
+  const item = {
+    clientId: 'c1',
+    kind: 'help.request',
+    lane: 'c1',
+    order: 1,
+    payload: { title: 'A ladder?' },
+    createdAt: '2027-01-05T09:00:00.000Z',
+    attachment: { key: 'a1', name: '1.jpg', mimeType: 'image/jpeg' },
+    uploaded: null,
+    mayHaveArrived: true,
+    isCancelling: false,
+    refusal: null,
+  };
+  const disk = jest.requireActual('react-native-mmkv').createMMKV();
+  disk.set('outbox/c1', JSON.stringify(item));
+  disk.set('draft/["thread"]', '"half a thought"');
+  jest.mocked(MMKV.createMMKV).mockReturnValueOnce(disk);
+
+  const storage = await openAccountStorage('me');
+  expect(opened()[0]).toMatchObject({
+    id: 'kept-lock',
+    path: '/My Documents/accounts/me',
+    encryptionKey: lock.encryptionKey,
+    encryptionType: 'AES-256',
+  });
+  const { device } = await createWorld();
+  const outbox = new OutboxStore(storage, device, () => {});
+  const drafts = new Drafts(storage, device.uuid);
+  await Promise.all([outbox.reload(), drafts.load()]);
+  expect(outbox.all()).toEqual([item]);
+  expect(outbox.fileOf('c1')!.uri).toBe(`${folder}/attachment-a1`);
+  expect(drafts.watch(['thread']).get()).toBe('half a thought');
+  await outbox.remove('c1');
+  expect(disk.contains('outbox/c1')).toBe(false);
+});
+
+test('is away only in the background, through what iOS and Android report', () => {
+  process.env.EXPO_PUBLIC_SERVER_URL = 'https://doorstep.test';
+  // Android can start the app's code before its screen.
+  Object.assign(AppState, { currentState: 'background' });
+  const { isInForeground } = createDevice();
+  const report = jest.mocked(AppState.addEventListener).mock.lastCall![1];
+  const seen = [isInForeground.get()];
+  isInForeground.subscribe(() => seen.push(isInForeground.get()));
+  const aSystemPrompt = ['inactive', 'active'] as const;
+  const leavingAndReturning = ['inactive', 'background', 'active'] as const;
+  for (const state of ['active', ...aSystemPrompt, ...leavingAndReturning])
+    report(state as AppStateStatus);
+  expect(seen).toEqual([false, true, false, true]);
 });
 
 test('lists and clears by prefix', async () => {
@@ -108,8 +207,7 @@ test('lists and clears by prefix', async () => {
 
 test('a wipe leaves no file or key, and the next sign-in shares no store with the last', async () => {
   const storage = await openAccountStorage('me');
-  mockPaths.add('file:///Caches/ImagePicker').add(photo.uri);
-  await storage.attachments.put('1', photo);
+  await storage.attachments.put('1', pickPhoto());
   await storage.wipe();
   expect([...mockPaths, ...mockKeychain]).toEqual([]);
   await expect(storage.cache.set('late', 'write')).rejects.toThrow();
@@ -124,7 +222,7 @@ test("follows NetInfo, and keeps it from probing anyone's server", () => {
   expect(
     jest.mocked(NetInfo.configure).mock.calls[0]![0].reachabilityShouldRun!(),
   ).toBe(false);
-  const report = jest.mocked(NetInfo.addEventListener).mock.calls[0]![0];
+  const report = jest.mocked(NetInfo.addEventListener).mock.lastCall![0];
   report({ isConnected: false } as never);
   expect(hasNetwork.get()).toBe(false);
   report({ isConnected: null } as never);

@@ -1,5 +1,6 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+import type { DraftFile } from '../drafts/DraftFiles';
 import { useServices } from '../ServicesProvider';
 import { useWatched } from './useWatched';
 
@@ -18,4 +19,12 @@ export function useDraft<T>(
   );
   const clearDraft = useCallback(() => setDraft(undefined), [setDraft]);
   return [draft === undefined ? initial : draft, setDraft, clearDraft];
+}
+
+/** A draft's photo or document: undefined until one is picked or removed, and to clear it. */
+export function useDraftFile(
+  key: QueryKey,
+): [file: DraftFile, setFile: (file: DraftFile) => void] {
+  const { drafts } = useServices();
+  return [useWatched(drafts.watchFile(key)), file => drafts.setFile(key, file)];
 }

@@ -15,7 +15,7 @@ function Subject({ onSend }: { onSend: () => unknown }) {
       value={text}
       onChangeText={setText}
       maxCharacters={10}
-      withPhoto
+      onChangePhoto={() => {}}
       onSend={onSend}
     />
   );

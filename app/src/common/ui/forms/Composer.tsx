@@ -33,8 +33,9 @@ interface Props {
   value: string;
   onChangeText: (text: string) => void;
   maxCharacters: number;
+  photo?: LocalFile | null;
   /** Offers to attach a photo. */
-  withPhoto?: boolean;
+  onChangePhoto?: (photo: LocalFile | null) => void;
   /** Takes the trimmed text. The composer empties at once, and fills again if this throws. */
   onSend: (text: string, photo: LocalFile | null) => unknown;
   /** Above the capsule: what is being quoted or edited. */
@@ -50,7 +51,8 @@ export function Composer({
   value,
   onChangeText,
   maxCharacters,
-  withPhoto,
+  photo = null,
+  onChangePhoto,
   onSend,
   children,
   ref,
@@ -62,7 +64,6 @@ export function Composer({
   const pick = usePhotoPicker();
   const { height } = useWindowDimensions();
   const input = useRef<TextInput>(null);
-  const [photo, setPhoto] = useState<LocalFile | null>(null);
   const [focused, setFocused] = useState(false);
   useImperativeHandle(ref, () => input.current as TextInput, []);
   useGrowth(input, value);
@@ -74,13 +75,13 @@ export function Composer({
   async function send(): Promise<void> {
     if (!sendable) return;
     onChangeText('');
-    setPhoto(null);
+    if (photo) onChangePhoto?.(null);
     input.current?.focus();
     try {
       await onSend(text, photo);
     } catch (error) {
       onChangeText(value);
-      setPhoto(photo);
+      onChangePhoto?.(photo);
       showFailure(error);
     }
   }
@@ -92,7 +93,7 @@ export function Composer({
         <AttachedPhoto
           localUri={photo.uri}
           height={72}
-          onRemove={() => setPhoto(null)}
+          onRemove={() => onChangePhoto?.(null)}
         />
       )}
       {!fits && (
@@ -107,14 +108,14 @@ export function Composer({
         style={[
           styles.capsule,
           focused && styles.focused,
-          !withPhoto && styles.withoutPhoto,
+          !onChangePhoto && styles.withoutPhoto,
         ]}>
-        {withPhoto && (
+        {onChangePhoto && (
           <IconButton
             icon="add-photo-alternate"
             label={t('photo.add')}
             color="muted"
-            onPress={() => pick(setPhoto)}
+            onPress={() => pick(onChangePhoto)}
           />
         )}
         <TextInput

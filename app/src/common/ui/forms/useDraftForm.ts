@@ -2,16 +2,25 @@ import type { QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { DefaultValues } from 'react-hook-form';
 import type { AnyObjectSchema, InferType } from 'yup';
-import { useDraft } from '~/services';
+import { useDraft, useDraftFile, type LocalFile } from '~/services';
 import { useSchemaForm, type SchemaForm } from './useSchemaForm';
 
-/** A form that keeps what is typed on the device, until `clearDraft`. */
+interface DraftForm<Schema extends AnyObjectSchema> {
+  form: SchemaForm<InferType<Schema>>;
+  /** Its photo or document: undefined until one is picked, and null once removed. */
+  file: LocalFile | null | undefined;
+  setFile: (file: LocalFile | null) => void;
+  clearDraft: () => void;
+}
+
+/** A form that keeps what is typed and attached on the device, until `clearDraft`. */
 export function useDraftForm<Schema extends AnyObjectSchema>(
   schema: Schema,
   key: QueryKey,
   initial: DefaultValues<InferType<Schema>>,
-): { form: SchemaForm<InferType<Schema>>; clearDraft: () => void } {
-  const [draft, setDraft, clearDraft] = useDraft(key, initial);
+): DraftForm<Schema> {
+  const [draft, setDraft, clearText] = useDraft(key, initial);
+  const [file, setFile] = useDraftFile(key);
   const form = useSchemaForm(schema, draft);
   useEffect(
     () =>
@@ -21,5 +30,9 @@ export function useDraftForm<Schema extends AnyObjectSchema>(
       }),
     [form, setDraft],
   );
-  return { form, clearDraft };
+  function clearDraft(): void {
+    clearText();
+    setFile(undefined);
+  }
+  return { form, file, setFile, clearDraft };
 }

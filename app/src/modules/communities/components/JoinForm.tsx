@@ -11,7 +11,7 @@ import {
   SectionTitle,
   Stack,
   Text,
-  useSchemaForm,
+  useDraftForm,
 } from '~/common/ui';
 import { useMe, useServices } from '~/services';
 import { space } from '~/styles';
@@ -36,17 +36,22 @@ export function JoinForm({
   const { t } = useTranslation('communities');
   const { api } = useServices();
   const { displayName } = useMe();
-  const photo = useProfilePhoto();
-  const form = useSchemaForm(schema, {
-    displayName,
-    unitLabel: '',
-    directoryVisible: true,
-    notifyHelp: true,
-  });
+  const { form, file, setFile, clearDraft } = useDraftForm(
+    schema,
+    ['join', community.id],
+    {
+      displayName,
+      unitLabel: '',
+      directoryVisible: true,
+      notifyHelp: true,
+    },
+  );
+  const photo = useProfilePhoto(file, setFile);
   const submit = form.submitWith(async profile => {
     await api.call('redeemInvite', {
       body: { ...profile, code, photoUrl: await photo.upload() },
     });
+    clearDraft();
     await onJoined();
   });
   return (

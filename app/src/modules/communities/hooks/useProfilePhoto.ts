@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useMe, useServices, type LocalFile } from '~/services';
 
 export interface ProfilePhoto {
@@ -9,10 +8,13 @@ export interface ProfilePhoto {
   upload: () => Promise<string | null | undefined>;
 }
 
-export function useProfilePhoto(): ProfilePhoto {
+/** `choice` is undefined until a photo is picked, and null once removed. */
+export function useProfilePhoto(
+  choice: LocalFile | null | undefined,
+  change: ProfilePhoto['change'],
+): ProfilePhoto {
   const { api } = useServices();
   const { photoUrl } = useMe();
-  const [choice, change] = useState<LocalFile | null | undefined>(undefined);
   return {
     storedUrl: choice === undefined ? photoUrl : null,
     picked: choice ?? null,

@@ -1,5 +1,5 @@
 import { routes } from '@doorstep/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '~/common/routes';
 import {
@@ -15,6 +15,7 @@ import {
   useMe,
   useMemberships,
   useServices,
+  type LocalFile,
 } from '~/services';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfilePhoto } from '../hooks/useProfilePhoto';
@@ -30,13 +31,14 @@ export function ProfileScreen({
   const me = useMe();
   const { community, membership } = useActiveCommunity();
   const inSeveral = useMemberships().length > 1;
-  const photo = useProfilePhoto();
+  const [choice, choose] = useState<LocalFile | null>();
+  const photo = useProfilePhoto(choice, choose);
   const form = useSchemaForm(schema, {
     displayName: me.displayName,
     unitLabel: membership.unitLabel ?? '',
   });
   useLeaveGuard(
-    (form.formState.isDirty || photo.picked !== null) &&
+    (form.formState.isDirty || choice !== undefined) &&
       !form.formState.isSubmitting,
   );
 

@@ -30,7 +30,14 @@ export function NewsForm({
   const { t } = useTranslation(['feed', 'common']);
   const navigation = useNavigation();
   const save = useSaveNews(communityId, target);
-  const { form, clearDraft } = useDraftForm(
+  // Kept from the first render: the item leaves the outbox if it is sent meanwhile.
+  const [queuedPhoto] = useState(attachment);
+  const {
+    form,
+    file: photo = queuedPhoto,
+    setFile,
+    clearDraft,
+  } = useDraftForm(
     newsInput,
     // A draft of an older version must not undo what another referent saved since.
     communityKey(
@@ -42,7 +49,6 @@ export function NewsForm({
     ),
     initial ?? { title: '' },
   );
-  const [photo, setPhoto] = useState(attachment);
   const [isEvent, setIsEvent] = useState(Boolean(form.getValues('eventStart')));
 
   async function submit(news: NewsInput): Promise<void> {
@@ -95,7 +101,7 @@ export function NewsForm({
         photo={photo}
         storedUrl={form.watch('imageUrl')}
         onChange={picked => {
-          setPhoto(picked);
+          setFile(picked);
           form.setValue('imageUrl', null);
         }}
       />

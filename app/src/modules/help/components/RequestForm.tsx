@@ -58,13 +58,21 @@ export function RequestForm({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation('help');
-  const { form, clearDraft } = useDraftForm(schema, draftKey, initial);
+  const { form, file, setFile, clearDraft } = useDraftForm(
+    schema,
+    draftKey,
+    initial,
+  );
   const [restored, setRestored] = useState(() => {
     const kept = form.getValues();
-    return kept.title !== initial.title || (kept.body || null) !== initial.body;
+    return (
+      file !== undefined ||
+      kept.title !== initial.title ||
+      (kept.body || null) !== initial.body
+    );
   });
   const cramped = useIsCramped();
-  const [photo, setPhoto] = useState(initialPhoto);
+  const photo = file === undefined ? initialPhoto : { file, storedUrl: null };
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const typedTitle = useWatch({ control: form.control, name: 'title' });
 
@@ -148,7 +156,7 @@ export function RequestForm({
       <PhotoField
         photo={photo.file}
         storedUrl={photo.storedUrl}
-        onChange={file => setPhoto({ file, storedUrl: null })}
+        onChange={setFile}
       />
       <FormChoice
         form={form}

@@ -32,8 +32,14 @@ export function EntryForm({
   const navigation = useNavigation();
   const dates = useDates();
   const save = useSaveEntry(communityId, entry);
-  const [file, setFile] = useState(entry?.unsent?.item.attachment ?? null);
-  const { form, clearDraft } = useDraftForm(
+  // Kept from the first render: the item leaves the outbox if it is sent meanwhile.
+  const [queuedFile] = useState(entry?.unsent?.item.attachment ?? null);
+  const {
+    form,
+    file = queuedFile,
+    setFile,
+    clearDraft,
+  } = useDraftForm(
     infoEntryInput,
     // A draft of an older version must not undo what another referent saved since.
     communityKey(

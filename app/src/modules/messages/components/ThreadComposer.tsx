@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Composer, IconButton } from '~/common/ui';
 import type { LocalFile } from '~/services';
 import { useMessaging } from '../hooks/useMessaging';
-import { useThreadDraft } from '../hooks/useThreadDraft';
+import { useThreadDraft, useThreadPhoto } from '../hooks/useThreadDraft';
 import type { Peer } from '../service';
 import type { Citation } from '../utils/entries';
 import { Quote } from './Quote';
@@ -30,6 +30,7 @@ export function ThreadComposer({
   const { t } = useTranslation('messages');
   const messaging = useMessaging();
   const [draft, setDraft] = useThreadDraft(peer);
+  const [photo, setPhoto] = useThreadPhoto(peer);
 
   async function send(text: string, photo: LocalFile | null): Promise<void> {
     const about = citation && { type: citation.type, id: citation.id };
@@ -52,7 +53,8 @@ export function ThreadComposer({
       value={draft}
       onChangeText={setDraft}
       maxCharacters={limits.message}
-      withPhoto
+      photo={photo}
+      onChangePhoto={setPhoto}
       onSend={send}>
       {citation && (
         <View style={styles.quoting}>
