@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TabParams } from '~/common/routes';
-import { CrashBoundary, IconButton, TitleBar } from '~/common/ui';
+import {
+  CrashBoundary,
+  IconButton,
+  KeyboardAvoidingView,
+  TitleBar,
+} from '~/common/ui';
 import { useCommunityPicker } from '~/modules/communities';
 import { useUnreadByCommunity } from '~/modules/messages';
 import { AdminButton } from '~/modules/moderation';
@@ -23,7 +28,7 @@ export function TabFrame({
   const { community, membership } = useActiveCommunity();
   const picker = useCommunityPicker(useUnreadByCommunity());
   return (
-    <View style={styles.fill}>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <TitleBar
         title={t(`tabs.${name}`)}
         {...picker}
@@ -44,7 +49,7 @@ export function TabFrame({
           <CrashBoundary key={community.id}>{children}</CrashBoundary>
         </LinkParams>
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

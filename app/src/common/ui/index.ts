@@ -45,7 +45,11 @@ export { useFailureToast, useToast } from './overlays/Toasts';
 export { Photo } from './photos/Photo';
 export { PhotoField } from './photos/PhotoField';
 export { usePhotoPicker } from './photos/usePhotoPicker';
-export { KeyboardProvider } from './screen/keyboard';
+export {
+  KeyboardAvoidingView,
+  KeyboardProvider,
+  type Scroller,
+} from './screen/keyboard';
 export { Screen, ScrollScreen } from './screen/Screen';
 export { TitleBar } from './screen/TitleBar';
 export { Announcer } from './states/Announcer';

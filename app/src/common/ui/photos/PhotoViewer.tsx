@@ -29,7 +29,7 @@ export function PhotoViewer({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, right } = useSafeAreaInsets();
   const zoom = useZoom();
   const full = useFileSource(url);
   const [loaded, setLoaded] = useState(false);
@@ -65,7 +65,11 @@ export function PhotoViewer({
             </View>
           </Animated.View>
         </GestureDetector>
-        <View style={[styles.controls, { top: top + space.s }]}>
+        <View
+          style={[
+            styles.controls,
+            { top: top + space.s, right: right + space.s },
+          ]}>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
           <IconButton
             icon="zoom-in"
@@ -84,7 +88,6 @@ const useStyles = defineStyles(colors => ({
   untouched: { pointerEvents: 'none' },
   controls: {
     position: 'absolute',
-    right: space.s,
     flexDirection: 'row-reverse',
     borderRadius: radius.pill,
     backgroundColor: colors.inset,

@@ -1,25 +1,30 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type Scroller,
+} from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, space } from '~/styles';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import { useGoBack } from './useGoBack';
+import { useHardwareBack } from './useHardwareBack';
 import { usePageTitle } from './usePageTitle';
 
 interface Props extends TitleBarProps {
   children: ReactNode;
+  /** Rides above the keyboard. */
+  footer?: ReactNode;
 }
 
-/** A screen whose content fills it, such as a list. A footer rides above the keyboard. */
-export function Screen({
-  children,
-  footer,
-  ...bar
-}: Props & { footer?: ReactNode }): ReactElement {
+/** A screen whose content fills it, such as a list. */
+export function Screen({ children, footer, ...bar }: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const goBack = useGoBack();
+  useHardwareBack(bar.onBack);
   usePageTitle(bar.title);
   return (
     <KeyboardAvoidingView
@@ -35,27 +40,48 @@ export function Screen({
 }
 
 /** A screen that scrolls, and keeps the field being typed in clear of the keyboard. */
-export function ScrollScreen({ children, ...bar }: Props): ReactElement {
+export function ScrollScreen({
+  children,
+  footer,
+  scroller,
+  ...bar
+}: Props & { scroller?: Ref<Scroller> }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const goBack = useGoBack();
+  useHardwareBack(bar.onBack);
   usePageTitle(bar.title);
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.page}>
       <TitleBar onBack={goBack} {...bar} />
       <KeyboardAwareScrollView
-        bottomOffset={space.xxl * 2}
+        ref={scroller}
+        bottomOffset={footerHeight + space.xxl * 2}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           flexGrow: 1,
-          paddingBottom: bottom + space.l,
+          paddingBottom: footer ? 0 : bottom + space.l,
         }}>
         {children}
       </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={[styles.footer, { paddingBottom: bottom }]}>
+          <View
+            onLayout={event =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
     </View>
   );
 }
 
 const useStyles = defineStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
+  footer: { backgroundColor: colors.page },
 }));

@@ -3,9 +3,8 @@ import {
   alertInput,
   type AlertInput,
 } from '@doorstep/contract';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { ScreenProps } from '~/common/routes';
 import {
   Banner,
@@ -14,17 +13,13 @@ import {
   FormField,
   FormSubmit,
   PhotoField,
-  Screen,
+  ScrollScreen,
   useDraftForm,
   useToast,
+  type Scroller,
 } from '~/common/ui';
 import { useFreshCounts } from '~/modules/communities';
-import {
-  communityKey,
-  useActiveCommunity,
-  useServices,
-  type LocalFile,
-} from '~/services';
+import { communityKey, useActiveCommunity, useServices } from '~/services';
 import { CallButton } from '../components/CallButton';
 import { useSendConfirmation } from '../hooks/useSendConfirmation';
 import { raiseAlert } from '../service/alertsSync';
@@ -42,8 +37,12 @@ export function RaiseAlertScreen({
   const toast = useToast();
   const confirmSending = useSendConfirmation();
   useFreshCounts();
-  const [photo, setPhoto] = useState<LocalFile | null>(null);
-  const { form, clearDraft } = useDraftForm(
+  const {
+    form,
+    file: photo = null,
+    setFile,
+    clearDraft,
+  } = useDraftForm(
     alertInput,
     communityKey(community.id, 'alerts', 'draft'),
     blank,
@@ -51,7 +50,7 @@ export function RaiseAlertScreen({
   const hasReferent = community.referentCount > 0;
 
   // Continue is always in reach, so the choice that it refuses may be out of view.
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<Scroller>(null);
   const { errors, submitCount } = form.formState;
   const fault = errors.category ? 'category' : errors.audience && 'audience';
   useEffect(() => {
@@ -77,7 +76,8 @@ export function RaiseAlertScreen({
   });
 
   return (
-    <Screen
+    <ScrollScreen
+      scroller={scroller}
       title={t('raise')}
       subtitle={community.name}
       footer={
@@ -88,48 +88,46 @@ export function RaiseAlertScreen({
           onPress={submit}
         />
       }>
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-        <Banner
-          tone="danger"
-          title={t('emergency.title')}
-          message={t('emergency.message')}>
-          <CallButton number={community.emergencyNumber} />
-        </Banner>
-        <FormChoice
-          form={form}
-          name="category"
-          label={t('form.category')}
-          options={alertCategories.map(value => ({
-            value,
-            label: t(`category.${value}`),
-            icon: categoryIcons[value],
-          }))}
-        />
-        <FormField
-          form={form}
-          name="description"
-          label={t('form.description')}
-          placeholder={t('form.descriptionExample')}
-          optional
-          multiline
-        />
-        <PhotoField photo={photo} onChange={setPhoto} />
-        <Divider />
-        <FormChoice
-          form={form}
-          name="audience"
-          label={t('form.audience')}
-          options={[
-            { value: 'all', label: t('audience.all'), hint: t('form.allHint') },
-            {
-              value: 'referent',
-              label: t('audience.referent'),
-              hint: t(hasReferent ? 'form.referentHint' : 'form.noReferent'),
-              disabled: !hasReferent,
-            },
-          ]}
-        />
-      </ScrollView>
-    </Screen>
+      <Banner
+        tone="danger"
+        title={t('emergency.title')}
+        message={t('emergency.message')}>
+        <CallButton number={community.emergencyNumber} />
+      </Banner>
+      <FormChoice
+        form={form}
+        name="category"
+        label={t('form.category')}
+        options={alertCategories.map(value => ({
+          value,
+          label: t(`category.${value}`),
+          icon: categoryIcons[value],
+        }))}
+      />
+      <FormField
+        form={form}
+        name="description"
+        label={t('form.description')}
+        placeholder={t('form.descriptionExample')}
+        optional
+        multiline
+      />
+      <PhotoField photo={photo} onChange={setFile} />
+      <Divider />
+      <FormChoice
+        form={form}
+        name="audience"
+        label={t('form.audience')}
+        options={[
+          { value: 'all', label: t('audience.all'), hint: t('form.allHint') },
+          {
+            value: 'referent',
+            label: t('audience.referent'),
+            hint: t(hasReferent ? 'form.referentHint' : 'form.noReferent'),
+            disabled: !hasReferent,
+          },
+        ]}
+      />
+    </ScrollScreen>
   );
 }

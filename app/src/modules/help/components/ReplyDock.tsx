@@ -2,7 +2,7 @@ import { limits, type HelpDetail } from '@doorstep/contract';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Banner, Button, Composer } from '~/common/ui';
+import { Banner, Button, Composer, useLeaveGuard } from '~/common/ui';
 import { BlockNotice, useIsBlocked } from '~/modules/directory';
 import { rewriteQueued, useServices } from '~/services';
 import type { RequestActions } from '../hooks/useRequestActions';
@@ -105,6 +105,7 @@ function ReplyEditor({ initial, onSave, onCancel }: EditorProps): ReactElement {
   const [text, setText] = useState(initial);
   const input = useRef<TextInput>(null);
   useEffect(() => input.current?.focus(), []);
+  useLeaveGuard(text !== initial);
   return (
     <>
       <Banner icon="edit" message={t('reply.editing')} onDismiss={onCancel} />
