@@ -62,7 +62,10 @@ export function UnsentAlertNotice({
 
   const widen = useAttempt(async () => {
     const widened = { ...payload, audience: 'all' } as const;
-    if (residence && (await confirmSending(widened, residence)))
+    if (
+      residence &&
+      (await confirmSending(widened, residence, item.attachment !== null))
+    )
       await outbox.edit(raiseAlert, clientId, widened);
   });
 

@@ -7,18 +7,21 @@ import { whoIsTold } from '../utils/whoIsTold';
 export function useSendConfirmation(): (
   alert: AlertInput,
   residence: Residence,
+  hasPhoto: boolean,
 ) => Promise<boolean> {
   const { t } = useTranslation('alerts');
   const { confirm } = useSheets();
-  return (alert, residence) => {
+  return (alert, residence, hasPhoto) => {
     const what = t('confirm.what', {
       category: t(`category.${alert.category}`),
       community: residence.community.name,
     });
     const { group, count } = whoIsTold(alert.audience, residence);
+    // A photo left in an old draft may be out of sight on the form.
+    const photo = hasPhoto ? ` ${t('confirm.photo')}` : '';
     return confirm({
       title: t('confirm.title'),
-      message: `${what} ${t(`confirm.${group}`, { count })}`,
+      message: `${what} ${t(`confirm.${group}`, { count })}${photo}`,
       confirmLabel: t('confirm.send'),
       danger: true,
     });

@@ -63,7 +63,7 @@ export function RaiseAlertScreen({
       form.setError('audience', { message: t('form.noReferent') });
       return;
     }
-    if (!(await confirmSending(alert, residence))) return;
+    if (!(await confirmSending(alert, residence, photo !== null))) return;
     const clientId = await outbox.add(
       raiseAlert,
       { ...alert, communityId: community.id, writtenAt: Date.now() },
