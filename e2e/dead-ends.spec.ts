@@ -233,3 +233,12 @@ test.describe('with mail', () => {
     await expectScreen(other, 'Feed');
   });
 });
+
+test("an alert's link, opened while signed out, says that it is waiting", async ({
+  open,
+}) => {
+  const page = await open(null, '/alerts/any');
+  await expect(
+    page.getByText('Sign in, and the link that you followed will open.'),
+  ).toBeVisible();
+});

@@ -93,6 +93,17 @@ export const stops: Stop[] = [
     profile: '/settings/profile',
     password: '/settings/password',
     skills: '/settings/skills',
+    'unsent-empty': '/unsent',
+    unsent: {
+      path: '/messages/:communityId/nobody',
+      steps: [
+        fill('messages:thread.composer', 'Is this your parcel in the hall?'),
+        tap('common:send'),
+        see('messages:state.refused'),
+        page => page.goto('/unsent'),
+        see('unsent:kinds.messages-send'),
+      ],
+    },
     blocked: '/settings/blocked',
   }),
   ...stopsOf('referent', {

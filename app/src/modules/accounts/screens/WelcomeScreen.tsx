@@ -17,7 +17,8 @@ export function WelcomeScreen({
   const { top, bottom } = useSafeAreaInsets();
   const language = useLanguageMenu();
   const demo = useAuthOptions().data?.demo;
-  const invited = route.params?.next?.includes('join?');
+  const next = route.params?.next;
+  const waiting = next?.includes('join?') ? 'invited' : 'linked';
   return (
     <ScrollView
       contentContainerStyle={[
@@ -42,7 +43,7 @@ export function WelcomeScreen({
             {t('common:appName')}
           </Text>
           <Text color="muted" centered>
-            {t(invited ? 'welcome.invited' : 'welcome.promise')}
+            {t(`welcome.${next ? waiting : 'promise'}`)}
           </Text>
         </Stack>
       </View>
