@@ -1,6 +1,7 @@
 import { type RouteName, routes } from '@doorstep/contract';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer } from '..';
+import { countedQueries, mostQueries } from '../query-caps';
 import { type Building, furnishBuilding } from './building';
 import { listenAsEveryone } from './frames';
 import { type Role, roles } from './roles';
@@ -83,9 +84,14 @@ async function expectAllowed(name: RouteName, rule: Rule, building: Building) {
   );
   for (const role of callers) {
     const caller = building.people[role];
-    const response = await caller.send(
-      name,
-      await inputFor(rule, building, role),
+    const input = await inputFor(rule, building, role);
+    let response!: Response;
+    const queries = await server.queriesOf(
+      async () => (response = await caller.send(name, input)),
+    );
+    const counted = countedQueries(queries);
+    expect(counted.length, counted.join('\n')).toBeLessThanOrEqual(
+      mostQueries[name],
     );
     const text = await response.text();
     expect([role, response.ok ? undefined : JSON.parse(text).code]).toEqual([
