@@ -101,7 +101,7 @@ export const stops: Stop[] = [
         tap('common:send'),
         see('messages:state.refused'),
         page => page.goto('/unsent'),
-        see('unsent:kinds.messages-send'),
+        see('unsent:copy'),
       ],
     },
     blocked: '/settings/blocked',
