@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 
-import { samplePdf } from '../server/src/modules/info/samplePdf';
+import { samplePdf } from '../server/src/modules/info/sample-pdf';
 import {
   expect,
   makePhoto,

@@ -1,11 +1,11 @@
 import type { Module } from '../../platform/module';
 import { findAlertAccess } from './access';
 import { alertsRaisedBy, findByClientId } from './queries';
-import { alertHandlers } from './routes';
-import { addSampleAlerts } from './samples';
+import { routes } from './routes';
+import { addSamples } from './samples';
 
 export const alertsModule: Module = {
-  routes: alertHandlers,
+  routes,
   records: {
     alert: {
       async describe(db, readerId, id) {
@@ -34,5 +34,5 @@ export const alertsModule: Module = {
       .where('authorId', '=', userId)
       .execute();
   },
-  addSamples: addSampleAlerts,
+  addSamples,
 };

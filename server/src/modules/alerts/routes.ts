@@ -5,7 +5,7 @@ import { countActiveAlerts, listAlerts } from './queries';
 import { raiseAlert } from './raise';
 import { presentAlert } from './records';
 
-export const alertHandlers: RouteHandlers = {
+export const routes: RouteHandlers = {
   listAlerts: (ctx, { userId, params, query }) =>
     listAlerts(ctx, userId, params.communityId, query),
   countActiveAlerts: async (ctx, { userId }) => ({

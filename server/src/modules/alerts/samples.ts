@@ -4,7 +4,7 @@ import type { Sample } from '../../platform/module';
 import { updateAlert } from './changes';
 import { raiseAlert } from './raise';
 
-export async function addSampleAlerts(
+export async function addSamples(
   ctx: Context,
   { communityId, referentId, memberIds }: Sample,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Module } from '../../platform/module';
 import { isNeighbourOf } from './access';
-import { eraseUser, exportUser, profileChanged } from './person';
+import { eraseUser, exportUser, profileChanged } from './people';
 import { routes } from './routes';
 
 export {

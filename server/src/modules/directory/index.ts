@@ -1,11 +1,11 @@
 import type { Module } from '../../platform/module';
 import { eraseBlocks, listBlocked } from './blocks';
-import { directoryRoutes } from './routes';
+import { routes } from './routes';
 
 export { blockedWith, hasBlocked, refuseIfBlocked } from './blocks';
 
 export const directoryModule: Module = {
-  routes: directoryRoutes,
+  routes,
   async exportUser(ctx, userId) {
     return { blocks: await listBlocked(ctx.db, userId) };
   },

@@ -5,7 +5,7 @@ import { block, hasBlocked, listBlocked, unblock } from './blocks';
 import { readEntries } from './queries';
 import { searchDirectory } from './search';
 
-export const directoryRoutes: RouteHandlers = {
+export const routes: RouteHandlers = {
   async listDirectory(ctx, { userId, params, query, language }) {
     const access = await accessCommunity(ctx.db, userId, params.communityId);
     return searchDirectory(ctx, access.community, language, query);

@@ -6,7 +6,8 @@ import { authenticateEditor } from './tokens';
 export { issueEditorToken } from './tokens';
 
 /** Loaded on demand: a running server never reads a spreadsheet. */
-export const loadImporter = (): Promise<typeof import('./import/importFile')> =>
-  import('./import/importFile');
+export const loadImporter = (): Promise<
+  typeof import('./import/import-file')
+> => import('./import/import-file');
 
 export const editorModule: Module = { routes, authenticateEditor, addSamples };

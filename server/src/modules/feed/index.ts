@@ -5,7 +5,7 @@ import { routes } from './routes';
 import { addSamples } from './samples';
 
 export { findItem } from './access';
-export { readEventStart } from './eventTime';
+export { readEventStart } from './event-time';
 export { announceItems, setHidden } from './items';
 export { type ItemRow, toFeedItem } from './records';
 

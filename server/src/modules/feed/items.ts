@@ -7,7 +7,7 @@ import type { RecordSummary } from '../../platform/records';
 import { loadPerson } from '../accounts';
 import { announceChange } from '../communities';
 import { findReadable, type ReadableItem } from './access';
-import { toWallClock } from './eventTime';
+import { toWallClock } from './event-time';
 import { toFeedItem } from './records';
 
 export async function toDetail(

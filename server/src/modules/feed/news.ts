@@ -17,7 +17,7 @@ import {
 import { attachFile } from '../files';
 import { notify } from '../notifications';
 import { accessNewsToChange } from './access';
-import { readEventStart } from './eventTime';
+import { readEventStart } from './event-time';
 import { announceItems, setHidden, toDetail } from './items';
 import { type ItemRow, toFeedItem } from './records';
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { HOUR } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import type { Db, Tx } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
 import type { RecordRef } from '../../platform/records';
 import { Refusal } from '../../platform/refusal';
 import { fileIdOf } from './urls';
@@ -11,12 +12,6 @@ export interface AttachmentRules {
   ownerId: string | null;
   /** A PDF is refused unless this is true. */
   allowPdf?: boolean;
-}
-
-export interface FileFacts {
-  name: string;
-  mimeType: string;
-  bytes: number;
 }
 
 /** Long enough for a backup that began before the file was let go. */
@@ -127,13 +122,14 @@ export async function detachFiles(
     .execute();
 }
 
-export function describeFile(
+/** Checks nobody's access. */
+export function findFile(
   db: Db,
   url: string,
-): Promise<FileFacts | undefined> {
+): Promise<Tables['files'] | undefined> {
   return db
     .selectFrom('files')
-    .select(['name', 'mimeType', 'bytes'])
+    .selectAll()
     .where('id', '=', fileIdOf(url))
     .executeTakeFirst();
 }

@@ -6,12 +6,7 @@ import { eraseUploads, sweepFiles } from './sweep';
 import { storeUpload } from './uploads';
 import { fileUrl } from './urls';
 
-export {
-  attachFile,
-  describeFile,
-  detachFiles,
-  shareFile,
-} from './attachments';
+export { attachFile, detachFiles, findFile, shareFile } from './attachments';
 export { downloadFile } from './downloads';
 export { storeSample } from './samples';
 export { storeUpload } from './uploads';

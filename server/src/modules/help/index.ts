@@ -1,14 +1,14 @@
 import type { Module } from '../../platform/module';
-import { stillNeededJob } from './jobs/stillNeeded';
-import { unreadRepliesJob } from './jobs/unreadReplies';
-import { unseenRequestsJob } from './jobs/unseenRequests';
+import { stillNeededJob } from './jobs/still-needed';
+import { unreadRepliesJob } from './jobs/unread-replies';
+import { unseenRequestsJob } from './jobs/unseen-requests';
 import {
   eraseUser,
   exportUser,
   findReceipt,
   membershipChanged,
 } from './people';
-import { replyHandlers, requestHandlers } from './recordHandlers';
+import { replyHandlers, requestHandlers } from './record-handlers';
 import { routes } from './routes';
 import { addSamples } from './samples';
 

@@ -11,7 +11,7 @@ import { saveChange, stampAfter } from './changes';
 import { MAIL_DELAY_MS } from './marks';
 import { notifyOfReply } from './notices';
 import type { ReplyRow, RequestRow } from './records';
-import { indexReply, reindex } from './search/wordIndex';
+import { indexReply, reindex } from './search/word-index';
 
 export async function createReply(
   ctx: Context,

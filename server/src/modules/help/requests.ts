@@ -11,7 +11,7 @@ import { checkAllowance } from './allowance';
 import { announceRequest, saveChange, stampAfter } from './changes';
 import { notifyOfRequest, thankReplier } from './notices';
 import { requestColumns, type RequestRow } from './records';
-import { reindex } from './search/wordIndex';
+import { reindex } from './search/word-index';
 
 export async function createRequest(
   ctx: Context,

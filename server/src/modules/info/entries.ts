@@ -10,7 +10,7 @@ import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 import { claimClientId } from '../accounts';
 import { accessAsReferent, announceChange } from '../communities';
-import { attachFile, describeFile } from '../files';
+import { attachFile, findFile } from '../files';
 import { forgetAccessCodes } from '../notifications';
 import { accessEntryToChange } from './access';
 import { type EntryRow, findByClientId, toEntry } from './queries';
@@ -40,7 +40,7 @@ async function write(
     ownerId: userId,
     allowPdf: true,
   });
-  const file = fileUrl ? await describeFile(tx, fileUrl) : undefined;
+  const file = fileUrl ? await findFile(tx, fileUrl) : undefined;
   const changes = {
     section,
     title,

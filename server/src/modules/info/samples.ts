@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import type { Sample } from '../../platform/module';
 import { storeSample } from '../files';
 import { addEntry } from './entries';
-import { samplePdf } from './samplePdf';
+import { samplePdf } from './sample-pdf';
 
 // The phone numbers are from the ranges that France keeps for fiction.
 const entries: InfoEntryInput[] = [

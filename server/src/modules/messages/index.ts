@@ -5,14 +5,14 @@ import { announceProfile, announceStanding, exportMessages } from './people';
 import { messageRateOf } from './rate';
 import { findReceipt, withdraw } from './receipts';
 import { erasePhotos, hideMessage } from './removal';
-import { messageRoutes } from './routes';
+import { routes } from './routes';
 import { addSamples } from './samples';
 import { mailUnread } from './unread-mail';
 
 export { queueSend } from './send-queue';
 
 export const messagesModule: Module = {
-  routes: messageRoutes,
+  routes,
   jobs: [{ name: 'unread messages', everyMs: MINUTE / 2, run: mailUnread }],
   // From the start, so that it counts what is sent through other servers.
   mount: ctx => void messageRateOf(ctx),

@@ -23,7 +23,7 @@ async function shareOwnChange(
   return conversation;
 }
 
-export const messageRoutes: RouteHandlers = {
+export const routes: RouteHandlers = {
   async openConversation(ctx, { userId, params, body }) {
     const id = await openConversation(ctx, userId, params.communityId, body);
     return readConversation(ctx, userId, id);

@@ -2,11 +2,11 @@ import type { Module } from '../../platform/module';
 import { findAsReferent } from './access';
 import { findByClientId, reportsFiledBy } from './queries';
 import { forgetPhotosOf } from './reports';
-import { moderationHandlers } from './routes';
-import { addSampleReport } from './samples';
+import { routes } from './routes';
+import { addSamples } from './samples';
 
 export const moderationModule: Module = {
-  routes: moderationHandlers,
+  routes,
   records: {
     report: {
       canReadFile: async (db, readerId, id) =>
@@ -19,5 +19,5 @@ export const moderationModule: Module = {
     reports: await reportsFiledBy(db, userId),
   }),
   eraseUser: forgetPhotosOf,
-  addSamples: addSampleReport,
+  addSamples,
 };

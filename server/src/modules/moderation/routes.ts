@@ -1,12 +1,12 @@
 import type { RouteHandlers } from '../../platform/http/handlers';
 import { Refusal } from '../../platform/refusal';
-import { downloadFile, fileIdOf } from '../files';
+import { downloadFile, findFile } from '../files';
 import { accessAsEditor, accessAsReviewer } from './access';
 import { listForReferent, listPassedUp } from './queries';
 import { forEditor } from './records';
 import { decideReport, fileReport } from './reports';
 
-export const moderationHandlers: RouteHandlers = {
+export const routes: RouteHandlers = {
   createReport: (ctx, { userId, body }) => fileReport(ctx, userId, body),
   listReports: (ctx, { userId, params, query }) =>
     listForReferent(ctx.db, userId, params.communityId, query),
@@ -30,13 +30,7 @@ export const moderationHandlers: RouteHandlers = {
   },
   async getEditorReportPhoto(ctx, { params }) {
     const { photoUrl } = await accessAsEditor(ctx.db, params.reportId);
-    const file =
-      photoUrl &&
-      (await ctx.db
-        .selectFrom('files')
-        .selectAll()
-        .where('id', '=', fileIdOf(photoUrl))
-        .executeTakeFirst());
+    const file = photoUrl && (await findFile(ctx.db, photoUrl));
     if (!file) throw new Refusal('not_found');
     return downloadFile(ctx, file, undefined);
   },

@@ -4,7 +4,7 @@ import type { Sample } from '../../platform/module';
 import { listOpenRequests } from '../help';
 import { fileReport } from './reports';
 
-export async function addSampleReport(
+export async function addSamples(
   ctx: Context,
   { communityId, memberIds }: Sample,
 ): Promise<void> {

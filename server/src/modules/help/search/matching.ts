@@ -6,7 +6,7 @@ import {
 } from 'kysely';
 import type { Db } from '../../../platform/database/database';
 import type { Tables } from '../../../platform/database/tables';
-import { lookUp } from './wordIndex';
+import { lookUp } from './word-index';
 import { searchTerms } from './words';
 
 type Condition = (

@@ -1,7 +1,7 @@
 import type { Db } from '../../../platform/database/database';
 import { subjectStems } from '../../services';
 import { requestColumns, type RequestRow } from '../records';
-import { lookUp } from './wordIndex';
+import { lookUp } from './word-index';
 import { TITLE_MARK } from './words';
 
 const MOST_SHOWN = 3;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../../testing';
-import { importFile, type ImportOptions } from './importFile';
+import { importFile, type ImportOptions } from './import-file';
 
 const server = await startTestServer();
 const home = await server.createCommunity();
