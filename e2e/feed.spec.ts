@@ -163,7 +163,7 @@ test('requests come and go live, and an active alert raises a banner', async ({
     body: { clientId: randomUUID(), category: 'water_leak', audience: 'all' },
   });
   await expect(
-    page.getByRole('button', { name: /^Water leak/ }).first(),
+    page.getByRole('button', { name: /^Alert: Water leak/ }).first(),
   ).toBeVisible();
 });
 

@@ -2,6 +2,7 @@ import type { RouteBody } from '@doorstep/contract';
 
 import { makePhoto, TestChat } from '../../server/src/testing';
 import { networkOf } from '../support';
+import { untilConnected } from '../support/messages';
 import { fill, scrollDown, see, tap, type Step } from './controls';
 import { stopsOf, type Stop } from './stops';
 import type { Building } from './visit';
@@ -77,6 +78,23 @@ const findRequest =
     landmarks.requestId = items.at(-1)?.id;
   };
 
+const refusedReply: Step[] = [
+  goOffline,
+  fill('help:reply.write', 'I can help.'),
+  tap('help:reply.send'),
+  (_page, building) =>
+    building!.referent.call('deleteHelp', {
+      params: { requestId: building!.landmarks.requestId! },
+    }),
+  page => networkOf(page).restore(),
+  see('common:retry'),
+  tap('common:back'),
+  see('unsent:banner_one'),
+];
+
+const removeMember = ({ referent, member, params }: Building) =>
+  referent.call('removeMember', { params: { ...params, userId: member.id } });
+
 /** Further states, made of parts that the stops already hold. They are only photographed. */
 export const scenes: Stop[] = [
   ...stopsOf('newcomer', {
@@ -96,9 +114,14 @@ export const scenes: Stop[] = [
       path: '/join?code=:code',
       steps: [see('communities:join.already')],
     },
+    'feed-push': {
+      path: '/feed',
+      steps: [untilConnected, (_page, building) => addLongTexts(building!)],
+    },
     'feed-new-alert': {
       path: '/feed',
       steps: [
+        untilConnected,
         (_page, building) => raiseFire(building!),
         see('alerts:banner.several'),
       ],
@@ -153,6 +176,13 @@ export const scenes: Stop[] = [
         see('common:outbox.waiting'),
       ],
     },
+    'help-refused': { path: '/help/:requestId', steps: refusedReply },
+    'help-resolve': {
+      path: '/help/:requestId',
+      prepare: findRequest('mine', 'open'),
+      steps: [tap('help:resolve.button')],
+    },
+    'join-removed': { path: '/join', prepare: removeMember },
     'info-end': { path: '/info', steps: [tap('info:code.show'), scrollDown] },
     'messages-long': { path: '/messages', prepare: addLongTexts },
     'thread-long': { path: thread, prepare: addLongTexts },

@@ -62,7 +62,7 @@ const useStyles = defineStyles(colors => ({
   },
   target: { justifyContent: 'center', borderRadius: radius.pill },
   chip: {
-    paddingHorizontal: 14,
+    paddingHorizontal: space.m,
     paddingVertical: 6,
     borderRadius: radius.pill,
     borderWidth: 1,

@@ -28,7 +28,7 @@ function OngoingAlerts(): ReactElement | null {
   return alerts.length === 1 ? (
     <Banner
       {...look}
-      title={category}
+      title={t('banner.one', { category })}
       message={`${t(`status.${latest.status}`)} · ${dates.recent(latest.raisedAt ?? latest.createdAt)}`}
       onPress={() => navigation.navigate('Alert', { alertId: latest.id })}
     />
