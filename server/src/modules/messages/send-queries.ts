@@ -4,7 +4,7 @@ import type { Compilable } from 'kysely';
 import type { Flag } from '../../platform/database/columns';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Tx } from '../../platform/database/database';
-import { insertRows } from '../../platform/database/rows';
+import { insertRows, updateRows } from '../../platform/database/rows';
 import type { Standing } from './access';
 import type { MessageRow, ThreadRow } from './records';
 
@@ -75,31 +75,12 @@ export async function insertMessages(
   await insertRows(tx, 'messages', rows).execute();
 }
 
-export async function saveSides(tx: Tx, sides: Side[]): Promise<void> {
-  await insertRows(
+export function saveSides(tx: Tx, sides: Side[]): Promise<void> {
+  return updateRows(
     tx,
     'threads',
-    sides.map(side => ({
-      id: side.id,
-      userId: side.userId,
-      otherId: side.otherId,
-      communityId: side.communityId,
-      stamp: side.stamp,
-      lastMessageAt: side.lastMessageAt,
-      unread: side.unread,
-      muted: side.muted,
-      mailAt: side.mailAt,
-      revision: side.revision,
-    })),
-  )
-    .onConflict(conflict =>
-      conflict.columns(['id', 'userId']).doUpdateSet(({ ref }) => ({
-        stamp: ref('excluded.stamp'),
-        lastMessageAt: ref('excluded.lastMessageAt'),
-        unread: ref('excluded.unread'),
-        mailAt: ref('excluded.mailAt'),
-        revision: ref('excluded.revision'),
-      })),
-    )
-    .execute();
+    ['id', 'userId'],
+    ['stamp', 'lastMessageAt', 'unread', 'mailAt', 'revision'],
+    sides,
+  );
 }

@@ -44,12 +44,22 @@ class Lane {
   async #run(): Promise<void> {
     this.#running = true;
     while (this.#waiting.length > 0) {
-      await nextTurn();
+      await this.#gather();
       const batch = this.#waiting.splice(0, MOST_IN_BATCH);
       await this.#store(batch);
       for (const send of batch) send.done();
     }
     this.#running = false;
+  }
+
+  /** Waits only while each turn of the event loop brings more, never for a timer. */
+  async #gather(): Promise<void> {
+    const waiting = this.#waiting;
+    let before;
+    do {
+      before = waiting.length;
+      await nextTurn();
+    } while (waiting.length > before && waiting.length < MOST_IN_BATCH);
   }
 
   async #store(all: Waiting[], isSecondTry = false): Promise<void> {

@@ -1,5 +1,6 @@
 import {
   type AnyColumn,
+  CompiledQuery,
   type InsertQueryBuilder,
   type InsertResult,
   PostgresAdapter,
@@ -27,4 +28,28 @@ export function insertRows<Table extends keyof Tables>(
     .insertInto(table)
     .columns(columns as AnyColumn<Tables, Table>[])
     .expression(source);
+}
+
+/** Sets the other columns of the rows that `keys` name, by one prepared statement. */
+export async function updateRows<Table extends keyof Tables>(
+  tx: Tx,
+  table: Table,
+  keys: AnyColumn<Tables, Table>[],
+  values: AnyColumn<Tables, Table>[],
+  rows: Tables[Table][],
+): Promise<void> {
+  const columns = [...values, ...keys];
+  const onPostgres = isPostgres(tx);
+  const given = (column: string) => (onPostgres ? `given."${column}"` : '?');
+  const set = values.map(column => `"${column}" = ${given(column)}`);
+  const match = keys.map(key => `"${table}"."${key}" = ${given(key)}`);
+  const from = onPostgres
+    ? `from json_populate_recordset(null::"${table}", $1) as given`
+    : '';
+  await tx.executeQuery(
+    CompiledQuery.raw(
+      `update "${table}" set ${set.join()} ${from} where ${match.join(' and ')}`,
+      [onPostgres ? JSON.stringify(rows, columns) : new EachRow(columns, rows)],
+    ),
+  );
 }
