@@ -1,4 +1,5 @@
 import type { EditorItem, EditorItemInput, Page } from '@doorstep/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { inChunks } from '../../platform/database/chunks';
 import type { Db, Tx } from '../../platform/database/database';
@@ -137,7 +138,8 @@ export async function listItems(
   const query = db
     .selectFrom('feedItems')
     .selectAll()
-    .where('scope', '!=', 'community');
+    // A literal, or the planner could not pick the partial index.
+    .where('scope', '<>', sql.lit('community'));
   return mapPage(
     await readPage(query, paging, 'asc', { id: 'string' }),
     toEditorItem,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Migration } from '../columns';
 
 /** SQLite keeps no statistics here, and picks the index with the most equal columns. */
@@ -11,5 +12,11 @@ export const indexLookups: Migration = async ({ schema }) => {
     .createIndex('helpRequestsByAuthorAndStatus')
     .on('helpRequests')
     .columns(['authorId', 'communityId', 'status', 'createdAt'])
+    .execute();
+  await schema
+    .createIndex('feedItemsOfEditor')
+    .on('feedItems')
+    .column('id')
+    .where(sql<boolean>`"scope" <> 'community'`)
     .execute();
 };
