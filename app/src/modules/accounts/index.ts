@@ -1,5 +1,5 @@
 import type { SyncModule } from '~/services';
-import { storeLanguage } from './service/language';
+import { shareLanguage, storeLanguage } from './service/language';
 
 export { AccountSettings } from './components/AccountSettings';
 export { DeleteAccountRow, SignOutRow } from './components/ExitRows';
@@ -13,4 +13,7 @@ export { SignInScreen } from './screens/SignInScreen';
 export { SignUpScreen } from './screens/SignUpScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';
 
-export const accountsSync: SyncModule = { outbox: [storeLanguage] };
+export const accountsSync: SyncModule = {
+  outbox: [storeLanguage],
+  resync: shareLanguage,
+};

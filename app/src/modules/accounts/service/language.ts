@@ -1,5 +1,5 @@
 import type { Language } from '@doorstep/contract';
-import { defineOutboxKind } from '~/services';
+import { defineOutboxKind, type Services } from '~/services';
 
 /** The server writes mail and notifications in the account's language. */
 export const storeLanguage = defineOutboxKind<{ language: Language }>({
@@ -10,3 +10,15 @@ export const storeLanguage = defineOutboxKind<{ language: Language }>({
   quiet: true,
   send: ({ payload }, { api }) => api.call('updateMe', { body: payload }),
 });
+
+/** The account takes the language of the device that was last in use. */
+export async function shareLanguage({
+  api,
+  outbox,
+  session,
+}: Services): Promise<void> {
+  const language = api.language();
+  const { user } = session.state.get();
+  if (user && user.language !== language)
+    await outbox.add(storeLanguage, { language });
+}
