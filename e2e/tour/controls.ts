@@ -46,6 +46,7 @@ export const see =
   async page =>
     page
       .getByText(await wording(page, key))
+      .filter({ visible: true })
       .first()
       .waitFor();
 

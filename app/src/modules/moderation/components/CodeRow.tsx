@@ -107,7 +107,7 @@ export function CodeRow({
             />
             <Button
               compact
-              variant="plain"
+              variant="outlined"
               tone="danger"
               label={t('codes.revoke')}
               aria-label={t('codes.revokeCode', { code })}

@@ -22,7 +22,7 @@ export function MessageButtons({ communityId, people }: Props): ReactElement {
           <Button
             key={at}
             compact
-            variant="plain"
+            variant="outlined"
             icon="chat-bubble-outline"
             label={t('reports.message', { name: person.displayName })}
             onPress={() =>
