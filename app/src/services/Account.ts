@@ -1,6 +1,6 @@
 import type { ServerFrame } from '@doorstep/contract';
 import { QueryArchive } from './cache/QueryArchive';
-import { refreshQueries, retryFailedQueries } from './cache/queryClient';
+import { catchUpQueries, retryFailedQueries } from './cache/queryClient';
 import type { AccountStorage } from './device/types';
 import { Drafts } from './drafts/Drafts';
 import { Outbox } from './outbox/Outbox';
@@ -125,7 +125,7 @@ export class Account {
 
   private resync(): void {
     [...this.catchUps, this.profileRefresh].forEach(chore => chore.request());
-    void refreshQueries(this.services.queryClient).then(
+    void catchUpQueries(this.services.queryClient).then(
       this.queryRetry.request,
     );
   }

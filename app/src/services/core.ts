@@ -3,7 +3,11 @@ export type { Api } from './api/Api';
 export { ApiError } from './api/ApiError';
 export { CacheWriter } from './cache/CacheWriter';
 export { byCursor, fetchEveryPage, placeInPages } from './cache/pages';
-export { refreshQueries } from './cache/queryClient';
+export {
+  refetchOutdated,
+  refreshQueries,
+  type Deferrable,
+} from './cache/queryClient';
 export { communityKey, unsaved } from './cache/queryKeys';
 export { createServices, type AppServices } from './createServices';
 export type { Device, LocalFile, Shelf } from './device/types';

@@ -59,16 +59,44 @@ export function createQueryClient(): QueryClient {
   return client;
 }
 
-/** Marks the queries under a key as outdated, and refetches those on screen. */
-export async function refreshQueries(
-  client: QueryClient,
-  queryKey: QueryKey = [],
-): Promise<void> {
+function markOutdated(client: QueryClient, queryKey: QueryKey): void {
   client
     .getQueryCache()
     .findAll({ queryKey, fetchStatus: 'fetching' })
     .forEach(query => refetchAfterCurrentFetch(client, query));
-  await client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  void client.invalidateQueries({ queryKey, refetchType: 'none' });
+}
+
+/** Marks the queries under a key as outdated, and refetches those on screen. */
+export function refreshQueries(
+  client: QueryClient,
+  queryKey: QueryKey,
+): Promise<void> {
+  markOutdated(client, queryKey);
+  return client.refetchQueries(
+    { queryKey, type: 'active' },
+    { cancelRefetch: false },
+  );
+}
+
+/** The `meta` of a query that need not catch up at once. */
+export type Deferrable = { canWait?: () => boolean };
+
+export function refetchOutdated(client: QueryClient): Promise<void> {
+  return client.refetchQueries(
+    {
+      type: 'active',
+      predicate: ({ state, meta = {} }) =>
+        state.isInvalidated && !(meta as Deferrable).canWait?.(),
+    },
+    { cancelRefetch: false },
+  );
+}
+
+/** After events may have been missed. */
+export function catchUpQueries(client: QueryClient): Promise<void> {
+  markOutdated(client, []);
+  return refetchOutdated(client);
 }
 
 /** Refetches what is on screen and failed for a passing reason. Throws if any fails again. */

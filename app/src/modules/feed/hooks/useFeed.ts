@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useCatchUpInFront } from '~/common/useCatchUpInFront';
 import { byCursor, useServices } from '~/services';
 import { feedListKey, type FeedPages } from '../service/feedCache';
 
@@ -13,6 +14,7 @@ export function useFeed(
   const { api } = useServices();
   return useInfiniteQuery({
     ...byCursor,
+    ...useCatchUpInFront(),
     queryKey: feedListKey(communityId, filter),
     queryFn: ({ pageParam: cursor, signal }) =>
       api.call('listFeed', {

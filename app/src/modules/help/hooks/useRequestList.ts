@@ -5,6 +5,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useCatchUpInFront } from '~/common/useCatchUpInFront';
 import { byCursor, unsaved, useMe, useServices } from '~/services';
 import { helpKeys } from '../service/keys';
 import type { HelpFilter } from '../types';
@@ -19,6 +20,7 @@ export function useRequestList(
   const me = useMe();
   return useInfiniteQuery({
     ...byCursor,
+    ...useCatchUpInFront(),
     queryKey: words
       ? [...helpKeys.searches(communityId), filter, words]
       : helpKeys.list(communityId, { ...filter, userId: me.id }),
