@@ -12,6 +12,7 @@ import {
   ServicesProvider,
   startCrashReports,
 } from '~/services';
+import { SystemScheme } from '~/styles';
 import { Shell } from './Shell';
 import { syncModules } from './syncModules';
 
@@ -31,7 +32,9 @@ export function App(): ReactElement {
     <ServicesProvider services={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <Shell />
+          <SystemScheme>
+            <Shell />
+          </SystemScheme>
         </KeyboardProvider>
       </SafeAreaProvider>
     </ServicesProvider>

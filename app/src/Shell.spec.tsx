@@ -43,7 +43,7 @@ const stops = [
   ...tabs,
   ...Object.entries(places)
     .filter(([name]) => name !== 'Tabs')
-    .map(([name, place]) => ({ ...place, component: screens[name].name })),
+    .map(([name, place]) => ({ ...place, component: screens[name]().name })),
 ];
 
 async function launch(path: string, signedIn = true, routes: FakeRoutes = {}) {

@@ -14,6 +14,7 @@ import {
   type TestServer,
   type TestServerOptions,
 } from '../../server/src/testing';
+import { holdIdleWork } from './idle';
 import { Network } from './network';
 
 /** Opens the app on a new phone-sized device, signed in as `person` or not at all. */
@@ -92,6 +93,7 @@ export const test = base.extend<Fixtures>({
       watchForFaults(context, origin, faults);
       await new Network(context).attach();
       const page = await context.newPage();
+      await holdIdleWork(context);
       await page.goto(path);
       return page;
     });

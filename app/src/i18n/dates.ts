@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
+import { useLanguage } from './rowTranslation';
 import { i18n } from './setup';
 
 type Moment = string | number | Date;
@@ -97,7 +97,7 @@ function createDateFormats(language: string): DateFormats {
 const byLanguage = new Map<string, DateFormats>();
 
 export function useDates(): DateFormats {
-  const { language } = useTranslation().i18n;
+  const language = useLanguage();
   const formats = byLanguage.get(language) ?? createDateFormats(language);
   byLanguage.set(language, formats);
   return formats;

@@ -5,4 +5,5 @@ export {
   readLanguageChoice,
   type LanguageChoice,
 } from './language';
+export { useRowTranslation } from './rowTranslation';
 export { i18n } from './setup';

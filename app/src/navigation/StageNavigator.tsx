@@ -102,7 +102,7 @@ export function StageNavigator({
             <Stack.Screen
               key={name}
               name={name}
-              component={screens[name] as ComponentType}
+              getComponent={screens[name] as () => ComponentType}
             />
           ))}
       </Stack.Navigator>

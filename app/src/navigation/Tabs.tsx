@@ -9,6 +9,7 @@ import { MessagesScreen } from '~/modules/messages';
 import { Layer } from './layers';
 import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
+import { TabPreloader } from './TabPreloader';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -25,7 +26,12 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
-      tabBar={props => <TabBar {...props} />}
+      tabBar={props => (
+        <>
+          <TabBar {...props} />
+          <TabPreloader {...props} />
+        </>
+      )}
       screenLayout={({ children }) => (
         <Layer>
           <TabFrame>{children}</TabFrame>

@@ -23,7 +23,12 @@ export function Layer({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+// Unlike `visibility`, which every element inherits, it keeps their styles and layout for their return.
+const hidden = CSS.supports('content-visibility', 'hidden')
+  ? { contentVisibility: 'hidden' }
+  : { visibility: 'hidden' };
+
 const styles = StyleSheet.create({
   front: { flex: 1 },
-  behind: { flex: 1, visibility: 'hidden' } as ViewStyle,
+  behind: { flex: 1, ...hidden } as ViewStyle,
 });

@@ -2,7 +2,7 @@ import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 const isShown = (element: HTMLElement): boolean =>
-  element.isConnected && getComputedStyle(element).visibility === 'visible';
+  element.isConnected && !element.closest('[aria-hidden=true]');
 
 /** Gives a screen the focus when it comes to the front: where it last was, or else on the title. */
 export function useScreenFocus(isInFront: boolean): RefObject<View | null> {

@@ -1,5 +1,12 @@
 export { palettes, type ColorName } from './colors';
-export { defineStyles, useColors, useScheme } from './theme';
+export {
+  defineStyleFor,
+  defineStyles,
+  SystemScheme,
+  useColors,
+  useInks,
+  useScheme,
+} from './theme';
 export { radius, size, space } from './tokens';
 export {
   barTextScale,

@@ -22,11 +22,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
-// The real one loads its font after the first render, outside `act`.
-jest.mock('@expo/vector-icons/MaterialIcons', () => ({
-  __esModule: true,
-  default: () => null,
-}));
 
 // Nothing is laid out under Jest, and a list of no size draws no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

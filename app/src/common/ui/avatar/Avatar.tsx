@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFileSource } from '~/services';
-import { defineStyles } from '~/styles';
+import { defineStyleFor, defineStyles } from '~/styles';
 import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../typography/Text';
 
@@ -33,21 +33,15 @@ export function Avatar({
   const stored = useFileSource(photoUrl, { thumbnail: true });
   const source = localUri ? { uri: localUri } : stored;
   const letters = icon ? '' : initials(name ?? '');
-  const fontSize = Math.round(size * 0.4);
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.disc,
-        { width: size, height: size, borderRadius: size / 2 },
-      ]}>
+    <View aria-hidden style={[styles.disc, circle(size)]}>
       {letters ? (
         <Text
           variant="bodyStrong"
           color="accent"
           allowFontScaling={false}
           selectable={false}
-          style={{ fontSize, lineHeight: size }}>
+          style={lettering(size)}>
           {letters}
         </Text>
       ) : (
@@ -68,6 +62,17 @@ export function Avatar({
     </View>
   );
 }
+
+const circle = defineStyleFor((size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+}));
+
+const lettering = defineStyleFor((size: number) => ({
+  fontSize: Math.round(size * 0.4),
+  lineHeight: size,
+}));
 
 const useStyles = defineStyles(colors => ({
   disc: {

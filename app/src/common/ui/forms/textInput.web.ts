@@ -16,13 +16,13 @@ export function useGrowth(
   useLayoutEffect(() => {
     const area: unknown = input.current;
     if (!(area instanceof HTMLTextAreaElement) || !area.parentElement) return;
+    area.rows = 1;
+    if (!text) return void area.style.removeProperty('height');
     // Holding the frame's height while measuring keeps the page from scrolling.
     const frame = area.parentElement.style;
     frame.height = `${area.parentElement.offsetHeight}px`;
-    area.rows = 1;
     area.style.height = 'auto';
-    if (text && area.scrollHeight > 0)
-      area.style.height = `${area.scrollHeight}px`;
+    if (area.scrollHeight > 0) area.style.height = `${area.scrollHeight}px`;
     frame.height = '';
   }, [input, text, room]);
 }

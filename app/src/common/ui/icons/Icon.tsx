@@ -1,9 +1,9 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
-import { useColors, type ColorName } from '~/styles';
+import { memo, type ReactElement } from 'react';
+import { Text, type TextStyle } from 'react-native';
+import { defineStyleFor, useInks, type ColorName } from '~/styles';
 
-export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 interface Props {
   name: IconName;
@@ -12,20 +12,28 @@ interface Props {
 }
 
 /** Decoration: whatever holds it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   color = 'muted',
 }: Props): ReactElement {
-  const colors = useColors();
+  // The library's own component would check for its font, which the app has loaded, at every icon.
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons
-        name={name}
-        size={size}
-        color={colors[color]}
-        selectable={false}
-      />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[square(size), useInks()[color]]}>
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
   );
-}
+});
+
+const square = defineStyleFor((size: number): TextStyle => ({
+  flexShrink: 0,
+  width: size,
+  height: size,
+  fontFamily: MaterialIcons.getFontFamily(),
+  fontSize: size,
+  lineHeight: size,
+}));

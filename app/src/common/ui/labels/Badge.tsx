@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useColors } from '~/styles';
+import { defineStyleFor, radius, space, useColors } from '~/styles';
 import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../typography/Text';
 import { tones, type Tone } from './tones';
@@ -11,12 +11,16 @@ interface Props {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+}: Props): ReactElement {
   const { ink, wash } = tones[tone];
-  const backgroundColor = useColors()[wash];
+  const ground = filled(useColors()[wash]);
   return (
     <View style={styles.slot}>
-      <View style={[styles.badge, { backgroundColor }]}>
+      <View style={[styles.badge, ground]}>
         {icon && <Icon name={icon} size={14} color={ink} />}
         <Text variant="captionStrong" color={ink} style={styles.label}>
           {label}
@@ -24,7 +28,11 @@ export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
+
+const filled = defineStyleFor((backgroundColor: string) => ({
+  backgroundColor,
+}));
 
 const styles = StyleSheet.create({
   // Keeps the badge as wide as its label in a column, and centred in a row.

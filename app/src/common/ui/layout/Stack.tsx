@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { size, space } from '~/styles';
+import { defineStyleFor, size, space } from '~/styles';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
@@ -16,10 +16,7 @@ export function Stack({
   ...props
 }: Props): ReactElement {
   return (
-    <View
-      style={[{ gap: space[gap] }, padded && styles.padded, style]}
-      {...props}
-    />
+    <View style={[spaced(gap), padded && styles.padded, style]} {...props} />
   );
 }
 
@@ -27,6 +24,10 @@ export function Stack({
 export function Inline({ gap = 's', style, ...props }: Props): ReactElement {
   return <Stack gap={gap} style={[styles.inline, style]} {...props} />;
 }
+
+const spaced = defineStyleFor((gap: keyof typeof space) => ({
+  gap: space[gap],
+}));
 
 const styles = StyleSheet.create({
   padded: { padding: size.gutter },

@@ -13,6 +13,8 @@ import { ErrorState } from '../states/ErrorState';
 import { errorCode, errorText } from '../states/errorText';
 import { Loading } from '../states/Loading';
 import { useFailure, type FailingQuery } from '../states/useFailure';
+import { Cell } from './Cell';
+import { useQuickOpening } from './useQuickOpening';
 
 /** What the list needs of useQuery's or useInfiniteQuery's result. */
 interface ListQuery extends FailingQuery {
@@ -69,6 +71,7 @@ export function List<Item>({
   const { t } = useTranslation();
   const [pulling, setPulling] = useState(false);
   const { error, retry } = useFailure(query);
+  const opening = useQuickOpening(items.length > 0);
   const loaded = query.data !== undefined;
 
   function pull(): void {
@@ -110,6 +113,7 @@ export function List<Item>({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={Cell}
       renderItem={({ item, index }) => (
         <CrashBoundary row resetOn={item}>
           <Row item={item} index={index} render={renderItem} />
@@ -144,6 +148,7 @@ export function List<Item>({
           ? { paddingBottom: floatingButtonClearance }
           : undefined
       }
+      {...opening}
       {...list}
     />
   );

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { useColors, type ColorName } from '~/styles';
+import { useInks, type ColorName } from '~/styles';
 import { findLinks } from './findLinks';
 import { linkProps } from './linkProps';
 import { Text, type TextProps } from './Text';
@@ -16,7 +16,7 @@ export function LinkedText({
   linkColor = 'accent',
   ...props
 }: Props): ReactElement {
-  const color = useColors()[linkColor];
+  const ink = useInks()[linkColor];
   const parts = useMemo(() => findLinks(children), [children]);
   return (
     <Text {...props}>
@@ -24,7 +24,7 @@ export function LinkedText({
         href ? (
           <NativeText
             key={index}
-            style={[styles.link, { color }]}
+            style={[styles.link, ink]}
             {...linkProps(href)}>
             {text}
           </NativeText>

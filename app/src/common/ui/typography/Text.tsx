@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -7,7 +8,7 @@ import {
   barTextScale,
   barTypography,
   typography,
-  useColors,
+  useInks,
   type ColorName,
   type TextVariant,
 } from '~/styles';
@@ -31,7 +32,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   const asHeading = heading && {
     role: 'heading' as const,
     'aria-level': heading,
@@ -42,11 +43,13 @@ export function Text({
       maxFontSizeMultiplier={capped ? barTextScale : undefined}
       style={[
         (capped ? barTypography : typography)[variant],
-        { color: colors[color] },
-        centered && { textAlign: 'center' },
+        inks[color],
+        centered && styles.centered,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

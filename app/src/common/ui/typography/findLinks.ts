@@ -6,6 +6,8 @@ export interface TextPart {
 }
 
 const openable = /^(https?|mailto|tel):/i;
+// Every address has one of these before its end. Most texts have none, and are spared the search.
+const addressLike = /[.:@]\S/;
 // Starts as a number does (+33…, 06…, (555)…), which keeps dates and door codes out.
 const phoneLike = /(^|[^\w+])((?:\+|0|\(\d)[\d .()-]{7,20}\d)(?!\w)/g;
 const dateLike = /^\d\d[.-]\d\d[.-]\d{4}\b/;
@@ -32,7 +34,10 @@ function splitPhones(text: string): TextPart[] {
 export function findLinks(text: string): TextPart[] {
   const parts: TextPart[] = [];
   let position = 0;
-  for (const link of find(text, { defaultProtocol: 'https' })) {
+  const links = addressLike.test(text)
+    ? find(text, { defaultProtocol: 'https' })
+    : [];
+  for (const link of links) {
     if (!openable.test(link.href)) continue;
     parts.push(...splitPhones(text.slice(position, link.start)), {
       text: link.value,

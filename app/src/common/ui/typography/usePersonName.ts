@@ -1,10 +1,10 @@
 import type { Person } from '@doorstep/contract';
-import { useTranslation } from 'react-i18next';
+import { useRowTranslation } from '~/i18n';
 
 /** A person's name, or "Former resident" in the reader's language. */
 export function usePersonName(): (
   person: Pick<Person, 'displayName' | 'deleted'>,
 ) => string {
-  const { t } = useTranslation();
+  const t = useRowTranslation('common');
   return person => (person.deleted ? t('formerResident') : person.displayName);
 }

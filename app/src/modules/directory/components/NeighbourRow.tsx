@@ -1,8 +1,8 @@
 import type { DirectoryEntry } from '@doorstep/contract';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Tappable, Text } from '~/common/ui';
+import { useRowTranslation } from '~/i18n';
 import { size, space } from '~/styles';
 
 interface Props {
@@ -16,7 +16,7 @@ export const NeighbourRow = memo(function NeighbourRow({
   isMe,
   onOpen,
 }: Props): ReactElement {
-  const { t } = useTranslation('directory');
+  const t = useRowTranslation('directory');
   const { displayName, unitLabel, skills, role } = entry;
   const name = isMe ? t('you', { name: displayName }) : displayName;
   const badge = role === 'referent' ? t('role.referent') : null;

@@ -1,12 +1,12 @@
 import type { FeedItem } from '@doorstep/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AuthorLine, usePersonName } from '~/common/ui';
+import { useRowTranslation } from '~/i18n';
 import { useActiveCommunity } from '~/services';
 
 /** A referent signs community news; the editor's items speak for their place. */
 export function ItemAuthor({ item }: { item: FeedItem }): ReactElement {
-  const { t } = useTranslation('feed');
+  const t = useRowTranslation('feed');
   const nameOf = usePersonName();
   const { community } = useActiveCommunity();
   const { author, scope } = item;

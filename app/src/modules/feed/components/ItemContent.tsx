@@ -1,8 +1,7 @@
 import type { FeedItem } from '@doorstep/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, Inline, LinkedText, Photo, Text } from '~/common/ui';
-import { useDates } from '~/i18n';
+import { useDates, useRowTranslation } from '~/i18n';
 import { useActiveCommunity, useServices } from '~/services';
 import { describeStart, isPast } from '../utils/eventTime';
 import { Fact } from './Fact';
@@ -15,7 +14,7 @@ export function ItemContent({
   item: FeedItem;
   whole?: boolean;
 }): ReactElement {
-  const { t } = useTranslation('feed');
+  const t = useRowTranslation('feed');
   const dates = useDates();
   const { clock } = useServices();
   const { timeZone } = useActiveCommunity().community;

@@ -1,16 +1,20 @@
 import type { FeedItem } from '@doorstep/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { Card, IconButton } from '~/common/ui';
+import { useRowTranslation } from '~/i18n';
 import { useItemActions } from '../hooks/useItemActions';
 import { useUnsentChange } from '../hooks/useUnsentChange';
 import { ChangeNotice } from './ChangeNotice';
 import { ItemAuthor } from './ItemAuthor';
 import { ItemContent } from './ItemContent';
 
-export function NewsCard({ item }: { item: FeedItem }): ReactElement {
-  const { t } = useTranslation('feed');
+export const NewsCard = memo(function NewsCard({
+  item,
+}: {
+  item: FeedItem;
+}): ReactElement {
+  const t = useRowTranslation('feed');
   const navigation = useNavigation();
   const { openMenu } = useItemActions(item);
   const change = useUnsentChange(item.id);
@@ -32,4 +36,4 @@ export function NewsCard({ item }: { item: FeedItem }): ReactElement {
       <ItemContent item={item} />
     </Card>
   );
-}
+});

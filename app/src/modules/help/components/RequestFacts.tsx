@@ -1,6 +1,5 @@
 import type { HelpRequest } from '@doorstep/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   AuthorLine,
   Badge,
@@ -9,13 +8,14 @@ import {
   Text,
   usePersonName,
 } from '~/common/ui';
+import { useRowTranslation } from '~/i18n';
 
 export function RequestAuthor({
   request,
 }: {
   request: HelpRequest;
 }): ReactElement {
-  const { t } = useTranslation('help');
+  const t = useRowTranslation('help');
   const nameOf = usePersonName();
   return (
     <AuthorLine
@@ -37,7 +37,7 @@ export function RequestStanding({
   request: HelpRequest;
   unread?: number;
 }): ReactElement {
-  const { t } = useTranslation('help');
+  const t = useRowTranslation('help');
   return (
     <Inline gap="m">
       {request.status === 'open' ? (

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, LinkedText, Photo, Text } from '~/common/ui';
+import { useRowTranslation } from '~/i18n';
 import { defineStyles, radius, space } from '~/styles';
 import {
   contentOf,
@@ -39,7 +39,7 @@ export function Bubble({
   onLongPress,
   onOpenCited,
 }: Props): ReactElement {
-  const { t } = useTranslation('messages');
+  const t = useRowTranslation('messages');
   const styles = useStyles();
   const { text, imageUrl, localUri, citation, removed } = contentOf(entry);
   const look = isUnsent(entry)
@@ -101,16 +101,21 @@ export function Bubble({
               {time}
             </Text>
           )}
-          {look === 'mine' && (
-            <View role="img" accessible aria-label={t('state.sent')}>
-              <Icon name="check" size={14} color={quiet} />
-            </View>
-          )}
+          {look === 'mine' && <SentMark />}
         </View>
       </View>
     </Pressable>
   );
 }
+
+const SentMark = memo(function SentMark(): ReactElement {
+  const t = useRowTranslation('messages');
+  return (
+    <View role="img" accessible aria-label={t('state.sent')}>
+      <Icon name="check" size={14} color={looks.mine.quiet} />
+    </View>
+  );
+});
 
 const useStyles = defineStyles(colors => ({
   bubble: {

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
@@ -10,7 +9,7 @@ import {
   Text,
   usePersonName,
 } from '~/common/ui';
-import { useDates } from '~/i18n';
+import { useDates, useRowTranslation } from '~/i18n';
 import { size, space } from '~/styles';
 import { useThreadDraft } from '../hooks/useThreadDraft';
 import { unreadOf, type Peer } from '../service';
@@ -36,7 +35,7 @@ export const ConversationRow = memo(function ConversationRow({
   onOpen,
   ...summary
 }: Props): ReactElement {
-  const { t } = useTranslation('messages');
+  const t = useRowTranslation('messages');
   const { communityId, other, conversation, unsent } = summary;
   const peer = { communityId, userId: other.id };
   const draft = useThreadDraft(peer)[0].trim();

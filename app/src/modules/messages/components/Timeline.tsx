@@ -5,13 +5,14 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CrashBoundary } from '~/common/ui';
+import { Cell, CrashBoundary, useQuickOpening } from '~/common/ui';
 import { useGlance } from '../hooks/useGlance';
 import type { RowActions } from '../hooks/useRowActions';
 import { useScrollFollower } from '../hooks/useScrollFollower';
@@ -20,7 +21,9 @@ import {
   isOnLaterDay,
   isSameRun,
   keyOf,
+  placeEntries,
   type Entry,
+  type Placed,
 } from '../utils/entries';
 import { LatestButton } from './LatestButton';
 import { TimelineRow } from './TimelineRow';
@@ -61,7 +64,7 @@ export function Timeline({
   actions,
   ref,
 }: Props): ReactElement {
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useRef<FlashListRef<Placed>>(null);
   const [firstMissed] = missed;
   const indexOfMarker = (): number | undefined =>
     firstMissed && entries.lastIndexOf(firstMissed);
@@ -98,8 +101,30 @@ export function Timeline({
   });
   useEffect(() => showMarker(), [firstMissed?.id]);
 
+  const rows = useMemo(() => placeEntries(entries), [entries]);
+  const opening = useQuickOpening(true);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const hasEarlier = earlier !== null;
+  const missedCount = missed.length;
+  // A new function would have the list go over every row again.
+  const renderItem = useCallback(
+    ({ item: { entry, previous, next } }: { item: Placed }) => (
+      <CrashBoundary row resetOn={entry}>
+        <TimelineRow
+          entry={entry}
+          isMine={!isFrom(entry, otherId)}
+          otherName={otherName}
+          startsDay={previous ? isOnLaterDay(entry, previous) : !hasEarlier}
+          missedCount={entry === firstMissed ? missedCount : 0}
+          endsRun={!next || !isSameRun(entry, next, otherId)}
+          actions={actions}
+        />
+      </CrashBoundary>
+    ),
+    [otherId, otherName, hasEarlier, firstMissed, missedCount, actions],
+  );
   const keyExtractor = useCallback(
-    (entry: Entry) => keyOf(entry, otherId),
+    ({ entry }: Placed) => keyOf(entry, otherId),
     [otherId],
   );
 
@@ -107,24 +132,10 @@ export function Timeline({
     <View style={styles.fill}>
       <FlashList
         ref={list}
-        data={entries}
+        data={rows}
+        CellRendererComponent={Cell}
         keyExtractor={keyExtractor}
-        renderItem={({ item, index }) => {
-          const [previous, next] = [entries[index - 1], entries[index + 1]];
-          return (
-            <CrashBoundary row resetOn={item}>
-              <TimelineRow
-                entry={item}
-                isMine={!isFrom(item, otherId)}
-                otherName={otherName}
-                startsDay={previous ? isOnLaterDay(item, previous) : !earlier}
-                missedCount={item === firstMissed ? missed.length : 0}
-                endsRun={!next || !isSameRun(item, next, otherId)}
-                actions={actions}
-              />
-            </CrashBoundary>
-          );
-        }}
+        renderItem={renderItem}
         initialScrollIndex={openingIndex}
         maintainVisibleContentPosition={fromBottom}
         ListHeaderComponent={earlier}
@@ -132,7 +143,14 @@ export function Timeline({
         onStartReachedThreshold={1.5}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
+        {...opening}
         {...handlers}
+        // Opened at its end, the list lays out the last row alone. A second pass fills the same frame.
+        extraData={isLaidOut}
+        onCommitLayoutEffect={() => {
+          setIsLaidOut(true);
+          handlers.onCommitLayoutEffect();
+        }}
       />
       {!isFollowing && (
         <LatestButton unreadCount={unreadCount} onPress={goToEnd} />

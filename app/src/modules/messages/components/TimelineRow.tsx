@@ -1,12 +1,12 @@
-import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Tappable, Text } from '~/common/ui';
-import { useDates } from '~/i18n';
+import { Text } from '~/common/ui';
+import { useDates, useRowTranslation } from '~/i18n';
 import { defineStyles, size, space } from '~/styles';
 import type { RowActions } from '../hooks/useRowActions';
 import { isUnsent, timeOf, type Entry } from '../utils/entries';
 import { Bubble } from './Bubble';
+import { MessageLine } from './MessageLine';
 import { UnsentNotice } from './UnsentNotice';
 
 interface Props {
@@ -29,16 +29,13 @@ export const TimelineRow = memo(function TimelineRow({
   endsRun,
   actions,
 }: Props): ReactElement {
-  const { t } = useTranslation('messages');
+  const t = useRowTranslation('messages');
   const styles = useStyles();
   const dates = useDates();
-  const [isPointedAt, setIsPointedAt] = useState(false);
   const sender = isMine ? t('you') : otherName;
   const time = dates.time(timeOf(entry));
   const hasOptions = isUnsent(entry) || !entry.removed;
   const showOptions = hasOptions ? () => actions.showOptions(entry) : undefined;
-  const point = (): void => setIsPointedAt(true);
-  const leave = (): void => setIsPointedAt(false);
 
   return (
     <View style={endsRun ? styles.endOfRun : styles.withinRun}>
@@ -62,12 +59,12 @@ export const TimelineRow = memo(function TimelineRow({
           {t('thread.unreadMarker', { count: missedCount })}
         </Text>
       )}
-      <View
-        role="article"
-        aria-label={sender}
-        onPointerEnter={point}
-        onPointerLeave={leave}
-        style={[styles.line, isMine && styles.mine]}>
+      <MessageLine
+        sender={sender}
+        isMine={isMine}
+        optionsLabel={t('message.options', { sender, time })}
+        onOptions={showOptions}
+        notice={isUnsent(entry) && <UnsentNotice item={entry} />}>
         <Bubble
           entry={entry}
           isMine={isMine}
@@ -77,20 +74,7 @@ export const TimelineRow = memo(function TimelineRow({
           onLongPress={showOptions}
           onOpenCited={actions.openCited}
         />
-        {/* A finger holds the bubble; a mouse, a keyboard and a screen reader find this. */}
-        {showOptions && (
-          <Tappable
-            aria-label={t('message.options', { sender, time })}
-            feedback="dim"
-            onPress={showOptions}
-            onFocus={point}
-            onBlur={leave}
-            style={styles.options}>
-            {isPointedAt && <Icon name="more-horiz" size={20} />}
-          </Tappable>
-        )}
-        {isUnsent(entry) && <UnsentNotice item={entry} />}
-      </View>
+      </MessageLine>
     </View>
   );
 });
@@ -108,18 +92,5 @@ const useStyles = defineStyles(colors => ({
     paddingHorizontal: size.gutter,
     paddingVertical: 6,
     backgroundColor: colors.accentWash,
-  },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingHorizontal: size.gutter,
-  },
-  mine: { flexDirection: 'row-reverse' },
-  // The target overhangs a one-line bubble, which stays as low as its text.
-  options: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginVertical: -space.xs,
   },
 }));

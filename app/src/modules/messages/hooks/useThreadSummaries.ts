@@ -1,16 +1,20 @@
 import { useMemo } from 'react';
-import { useMemberships, useOutboxItems, useWatched } from '~/services';
+import { useMemberships, useServices } from '~/services';
 import { sendMessage } from '../service';
 import { summariseThreads, type ThreadSummary } from '../utils/threadSummaries';
 import { useMessaging } from './useMessaging';
+import { useWatchedInFront } from './useWatchedInFront';
 
 /** Threads in your communities, and `past` ones in those that you left. */
 export function useThreadSummaries(): {
   current: ThreadSummary[];
   past: ThreadSummary[];
 } {
-  const conversations = useWatched(useMessaging().conversations);
-  const outgoing = useOutboxItems(sendMessage);
+  const conversations = useWatchedInFront(useMessaging().conversations);
+  const { outbox } = useServices();
+  const outgoing = useWatchedInFront(
+    useMemo(() => outbox.itemsOf(sendMessage), [outbox]),
+  );
   const memberships = useMemberships();
   return useMemo(() => {
     const mine = new Set(memberships.map(({ community }) => community.id));

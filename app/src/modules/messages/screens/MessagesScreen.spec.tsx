@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   aConversation,
   aMessage,
@@ -56,6 +56,48 @@ test('an arrival updates its own row and renders no other', async () => {
     await screen.findByRole('button', { name: /^Ben, 1 unread, Back again/ }),
   ).toBeOnTheScreen();
   expect(drawn.mock.calls.map(([peer]) => peer.userId)).not.toContain('Ana');
+});
+
+test('an arrival stores its own conversation again, and nothing else', async () => {
+  const { socket, services } = await renderWithServices(<MessagesScreen />, {
+    ...listed,
+    routes: {
+      ...listed.routes,
+      listMessages: () => ({
+        items: [],
+        nextCursor: null,
+        since: '2026-01-05T12:00:00.000Z',
+      }),
+    },
+  });
+  await screen.findByText('From Ben');
+  const { cache } = services.storage;
+  act(() => services.queryClient.setQueryData(['other'], 'kept'));
+  await waitFor(async () =>
+    expect(await cache.get('query/["other"]')).not.toBeNull(),
+  );
+  await waitFor(async () =>
+    expect(await cache.get('conversationsListed')).not.toBeNull(),
+  );
+  const set = jest.spyOn(cache, 'set');
+
+  act(() => {
+    const message = aMessage({
+      conversationId: 'with-Ben',
+      senderId: 'Ben',
+      sentAt: '2026-01-05T13:00:00.000Z',
+    });
+    socket.emit({ type: 'message', message, lastText: 'Back again' });
+  });
+
+  await waitFor(() => expect(set).toHaveBeenCalled());
+  expect(new Set(set.mock.calls.map(([key]) => key))).toEqual(
+    new Set([
+      'conversation/with-Ben',
+      'thread/with-Ben',
+      'threadStamp/with-Ben',
+    ]),
+  );
 });
 
 test('threads of a community that you left are kept apart', async () => {

@@ -83,3 +83,25 @@ export function contentOf(entry: Entry): Content {
     citation: about ? { ...about, excerpt: aboutText ?? '' } : null,
   };
 }
+
+/** A row with the two beside it, which decide its date line and its bubble's tail. */
+export interface Placed {
+  entry: Entry;
+  previous: Entry | undefined;
+  next: Entry | undefined;
+}
+
+const lastPlaced = new WeakMap<Entry, Placed>();
+
+/** Each keeps its identity while its neighbours do, so that the list leaves its row alone. */
+export function placeEntries(entries: readonly Entry[]): Placed[] {
+  return entries.map((entry, index) => {
+    const [previous, next] = [entries[index - 1], entries[index + 1]];
+    const known = lastPlaced.get(entry);
+    if (known && known.previous === previous && known.next === next)
+      return known;
+    const placed = { entry, previous, next };
+    lastPlaced.set(entry, placed);
+    return placed;
+  });
+}

@@ -1,0 +1,2 @@
+/** What a list wraps each row in. A phone's screen reader goes by position, so the list's own does. */
+export const Cell = undefined;
