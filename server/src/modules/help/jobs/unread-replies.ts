@@ -52,12 +52,15 @@ async function mailAuthor(
           subject: t(language, 'replies.subject', values),
           text: [
             t(language, 'replies.text', { ...values, community }),
-            ...quoted.map(reply =>
-              t(language, 'quote', {
-                name: mask.preview(personOf(reply.authorId).displayName),
+            ...quoted.map(reply => {
+              const { deleted, displayName } = personOf(reply.authorId);
+              return t(language, 'quote', {
+                name: deleted
+                  ? t(language, 'formerResident')
+                  : mask.preview(displayName),
                 text: mask.preview(reply.body),
-              }),
-            ),
+              });
+            }),
           ].join('\n\n'),
         }),
       },
