@@ -27,7 +27,7 @@ import {
   hostileValues,
   toJson,
   toUrlPart,
-} from './hostileValues';
+} from './hostile-values';
 import { inputFor, rulesOf } from './rules';
 import { textLimits } from './text-limits';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '~/common/ui';
+import { unbroken } from '~/common/unbroken';
 import { dialLink } from '~/modules/info';
 import { openExternal } from '~/services';
 
@@ -20,7 +21,7 @@ export function CallButton({ number, name }: Props): ReactElement {
       tone={name ? 'neutral' : 'danger'}
       label={
         name
-          ? t('emergency.callContact', { name, number })
+          ? t('emergency.callContact', { name, number: unbroken(number) })
           : t('emergency.call', { number })
       }
       onPress={() => void openExternal(dialLink(number))}
