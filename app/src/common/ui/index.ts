@@ -67,4 +67,5 @@ export { useAnnouncement } from './states/useAnnouncement';
 export { useFailure } from './states/useFailure';
 export { LinkedText } from './typography/LinkedText';
 export { Text } from './typography/Text';
+export { unbroken } from './typography/unbroken';
 export { usePersonName } from './typography/usePersonName';

@@ -4,6 +4,7 @@ import { useInks, type ColorName } from '~/styles';
 import { findLinks } from './findLinks';
 import { linkProps } from './linkProps';
 import { Text, type TextProps } from './Text';
+import { unbroken } from './unbroken';
 
 interface Props extends Omit<TextProps, 'children'> {
   children: string;
@@ -26,7 +27,7 @@ export function LinkedText({
             key={index}
             style={[styles.link, ink]}
             {...linkProps(href)}>
-            {text}
+            {unbroken(text)}
           </NativeText>
         ) : (
           text

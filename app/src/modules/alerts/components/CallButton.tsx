@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '~/common/ui';
-import { unbroken } from '~/common/unbroken';
+import { Button, unbroken } from '~/common/ui';
 import { dialLink } from '~/modules/info';
 import { openExternal } from '~/services';
 
