@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { linkingFor, stateForPath } from './links';
 
 const names = (...args: Parameters<typeof stateForPath>) =>
@@ -79,4 +80,17 @@ test('what lets someone in is written after the #', () => {
       getPathFromState?.(stateForPath(link, 'signedOut'), config),
     ),
   ).toEqual(['/link#token=t', '/welcome#next=%2Fjoin%3Fcode%3DAB3D7KMQ']);
+});
+
+test('waits for the link that a slow phone was started with', async () => {
+  jest.useFakeTimers();
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockReturnValue(
+      new Promise(tell => setTimeout(tell, 5000, 'doorstep://help')),
+    );
+  const link = linkingFor('member', 'https://doorstep.test').getInitialURL?.();
+  jest.advanceTimersByTime(5000);
+  jest.useRealTimers();
+  expect(await link).toBe('doorstep://help');
 });

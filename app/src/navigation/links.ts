@@ -5,6 +5,7 @@ import {
   type NavigationState,
   type PartialState,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { ScreenName, ScreenParams } from '~/common/routes';
 import { currentFragment } from './addressFragment';
 import {
@@ -103,6 +104,8 @@ export function linkingFor(
 ): LinkingOptions<ScreenParams> {
   return {
     prefixes: ['doorstep://', serverUrl],
+    // The default drops the link after 150 ms, which a slow phone's start can take.
+    getInitialURL: () => Linking.getInitialURL(),
     config: { screens, initialRouteName: homes[stage] },
     getStateFromPath: path => stateForPath(path + currentFragment(), stage),
     getPathFromState: (state, options) =>
