@@ -4,6 +4,21 @@ import type { View } from 'react-native';
 const isShown = (element: HTMLElement): boolean =>
   element.isConnected && !element.closest('[aria-hidden=true]');
 
+const listSettlesMs = 250;
+
+/** A browser leaves a control where it is if a sliver of it shows, and a list shifts as it measures the rows that Tab brought near. */
+function showWhole({ key, target }: KeyboardEvent): void {
+  if (key !== 'Tab' || !(target instanceof Element)) return;
+  const show = (): void =>
+    target.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  show();
+  const again = setTimeout(show, listSettlesMs);
+  addEventListener('keydown', () => clearTimeout(again), {
+    capture: true,
+    once: true,
+  });
+}
+
 /** Gives a screen the focus when it comes to the front: where it last was, or else on the title. */
 export function useScreenFocus(isInFront: boolean): RefObject<View | null> {
   const view = useRef<View>(null);
@@ -36,6 +51,7 @@ export function useScreenFocus(isInFront: boolean): RefObject<View | null> {
     document.addEventListener('keydown', stopPlacing, options);
     document.addEventListener('pointerdown', stopPlacing, options);
     screen.addEventListener('focusin', remember, options);
+    screen.addEventListener('keyup', showWhole, options);
     place();
     return () => {
       stopPlacing();

@@ -40,6 +40,7 @@ export { Inline, Stack } from './layout/Stack';
 export { Cell } from './lists/Cell';
 export { List, usePageItems } from './lists/List';
 export { useQuickOpening } from './lists/useQuickOpening';
+export { useTabScrollsToTop } from './lists/useTabScrollsToTop';
 export { useReducedMotion } from './motion/motion';
 export type { Action } from './overlays/SheetContents';
 export { useSheets } from './overlays/Sheets';

@@ -23,6 +23,7 @@ export interface ButtonProps {
   compact?: boolean;
   /** Replaces the label for screen readers, where several buttons share one. */
   'aria-label'?: string;
+  tabIndex?: 0 | -1;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -42,6 +43,7 @@ export function Button({
   disabled,
   compact,
   style,
+  tabIndex,
   'aria-label': spoken,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -52,6 +54,7 @@ export function Button({
       aria-label={spoken ?? label}
       aria-busy={busy}
       disabled={disabled}
+      tabIndex={tabIndex}
       // A busy button stays enabled, so that the keyboard's focus stays on it.
       onPress={busy ? undefined : onPress}
       feedback="dim"

@@ -5,6 +5,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
+import { leaveOnEscape } from './leaveOnEscape.web';
 
 type OnLayout = (event: { nativeEvent: { layout: DOMRectReadOnly } }) => void;
 
@@ -58,6 +59,7 @@ function sortSoon(list: Element): void {
   clearTimeout(timer);
   timer = setTimeout(sortAll, restMs);
   addEventListener('keydown', sortAll, true);
+  addEventListener('keydown', leaveOnEscape);
 }
 
 // A View would also work out the row's place on the page, through every ancestor. The list wants only its size.
@@ -89,7 +91,7 @@ export function Cell({
     return () => sizes.unobserve(cell);
   }, [ref]);
   return (
-    <div ref={ref} style={style}>
+    <div ref={ref} style={style} data-row>
       {children}
     </div>
   );

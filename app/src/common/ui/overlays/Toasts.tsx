@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { defineStyles, radius, size, space } from '~/styles';
+import { defineStyles, radius, size, space, useIsCramped } from '~/styles';
 import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { Icon, type IconName } from '../icons/Icon';
@@ -71,16 +71,22 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const danger = toast?.tone === 'danger';
   const ink = danger ? 'onDanger' : 'page';
   const look = [styles.toast, danger && styles.danger];
+  // A notice comes unasked, so it stays as low as the bar that it covers. A tap opens the whole.
+  const noticeLines = useIsCramped() ? 1 : 2;
   const content = toast && (
     <>
       {toast.icon && <Icon name={toast.icon} size={20} color={ink} />}
       <View style={styles.words}>
         {toast.title ? (
-          <Text variant="smallStrong" color={ink} numberOfLines={1}>
+          <Text variant="smallStrong" color={ink} capped numberOfLines={1}>
             {toast.title}
           </Text>
         ) : null}
-        <Text variant="small" color={ink} numberOfLines={toast.title ? 2 : 6}>
+        <Text
+          variant="small"
+          color={ink}
+          capped={Boolean(toast.title)}
+          numberOfLines={toast.title ? noticeLines : 6}>
           {toast.message}
         </Text>
       </View>

@@ -14,18 +14,25 @@ import { useHardwareBack } from './useHardwareBack';
 import { usePageTitle } from './usePageTitle';
 
 interface Props extends TitleBarProps {
+  /** Needed where the title is a name or typed text: a browser's history outlives a sign-out. */
+  pageTitle?: string;
   children: ReactNode;
   /** Rides above the keyboard. */
   footer?: ReactNode;
 }
 
 /** A screen whose content fills it, such as a list. */
-export function Screen({ children, footer, ...bar }: Props): ReactElement {
+export function Screen({
+  children,
+  footer,
+  pageTitle,
+  ...bar
+}: Props): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const goBack = useGoBack();
   useHardwareBack(bar.onBack);
-  usePageTitle(bar.title);
+  usePageTitle(pageTitle ?? bar.title);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -44,13 +51,14 @@ export function ScrollScreen({
   children,
   footer,
   scroller,
+  pageTitle,
   ...bar
 }: Props & { scroller?: Ref<Scroller> }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const goBack = useGoBack();
   useHardwareBack(bar.onBack);
-  usePageTitle(bar.title);
+  usePageTitle(pageTitle ?? bar.title);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.page}>

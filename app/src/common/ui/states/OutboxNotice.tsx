@@ -8,7 +8,7 @@ import { Icon } from '../icons/Icon';
 import { Inline } from '../layout/Stack';
 import { useToast } from '../overlays/Toasts';
 import { Text } from '../typography/Text';
-import { useAnnouncement } from './useAnnouncement';
+import { spokenAtOnce, useAnnouncement } from './useAnnouncement';
 
 interface Props {
   item: Pick<OutboxItem, 'clientId' | 'state' | 'refusal' | 'postponement'>;
@@ -36,7 +36,10 @@ export function OutboxNotice({ item, onEdit }: Props): ReactElement {
 
   return (
     <View style={styles.notice}>
-      <View aria-live="polite" style={styles.status}>
+      <View
+        aria-live="polite"
+        {...(refused && spokenAtOnce)}
+        style={styles.status}>
         <Icon
           name={refused ? 'error-outline' : 'schedule'}
           size={16}

@@ -54,8 +54,10 @@ export function RaiseAlertScreen({
   const { errors, submitCount } = form.formState;
   const fault = errors.category ? 'category' : errors.audience && 'audience';
   useEffect(() => {
-    if (fault === 'category') scroller.current?.scrollTo({ y: 0 });
-    if (fault === 'audience') scroller.current?.scrollToEnd();
+    if (fault === 'category')
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    if (fault === 'audience')
+      scroller.current?.scrollToEnd({ animated: false });
   }, [fault, submitCount]);
 
   const submit = form.submitWith(async alert => {

@@ -3,7 +3,7 @@ import {
   type FeedFilter,
   type FeedItem,
 } from '@doorstep/contract';
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import {
   FloatingButton,
   List,
   usePageItems,
+  useTabScrollsToTop,
 } from '~/common/ui';
 import {
   ActiveAlertBanner,
@@ -38,12 +39,12 @@ export function FeedScreen(): ReactElement {
   const items = usePageItems(query);
   const reader = isReferent ? 'referent' : 'member';
   const list = useRef<FlashListRef<FeedItem>>(null);
-  useScrollToTop(list);
+  useTabScrollsToTop(list);
 
   function write(): void {
     // The new post will be at the top of All.
     setFilter('all');
-    list.current?.scrollToTop();
+    list.current?.scrollToTop({ animated: false });
     navigation.navigate('NewsForm');
   }
 

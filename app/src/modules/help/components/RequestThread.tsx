@@ -20,6 +20,7 @@ import { useMarkRequestRead } from '../hooks/useSeenMarks';
 import { replyToRequest } from '../service/outboxKinds';
 import { repliesAfter } from '../utils/queuedChanges';
 import { KeptDraft } from './KeptDraft';
+import { ReplyAnnouncer } from './ReplyAnnouncer';
 import { ReplyDock, type ReplyInEdit } from './ReplyDock';
 import { ReplyRow } from './ReplyRow';
 import { RequestHeader } from './RequestHeader';
@@ -76,7 +77,9 @@ export function RequestThread({ request, query }: Props): ReactElement {
           editing={editing}
           onEditEnd={() => setEditing(null)}
           onSent={() =>
-            requestAnimationFrame(() => list.current?.scrollToEnd())
+            requestAnimationFrame(() =>
+              list.current?.scrollToEnd({ animated: false }),
+            )
           }
         />
       }>
@@ -137,6 +140,7 @@ export function RequestThread({ request, query }: Props): ReactElement {
           </>
         }
       />
+      {loaded && <ReplyAnnouncer replies={loaded} />}
     </Screen>
   );
 }

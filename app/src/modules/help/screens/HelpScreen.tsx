@@ -1,5 +1,5 @@
 import type { HelpRequest } from '@doorstep/contract';
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import {
   List,
   usePageItems,
   useSettled,
+  useTabScrollsToTop,
 } from '~/common/ui';
 import { useActiveCommunity, useMe, useOutboxItems } from '~/services';
 import { useIsCramped } from '~/styles';
@@ -54,7 +55,7 @@ function CommunityRequests({
   const activity = useHelpActivity();
   const showsAllOpen = !words && filter.view === 'open' && filter.type === null;
   useMarkListSeen(showsAllOpen ? loaded[0] : undefined);
-  useScrollToTop(list);
+  useTabScrollsToTop(list);
 
   const requests = useMemo(
     () =>

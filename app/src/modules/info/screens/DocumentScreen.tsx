@@ -15,6 +15,7 @@ export function DocumentScreen({
   return (
     <Screen
       title={entry?.title ?? t('viewer.title')}
+      pageTitle={t('viewer.title')}
       subtitle={entry?.fileName}>
       <QueryView query={query}>
         {() =>

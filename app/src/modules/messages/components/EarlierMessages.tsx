@@ -6,11 +6,17 @@ import { useColors } from '~/styles';
 
 interface Props {
   isLoading: boolean;
+  /** Scrolling asked for them, and none came. */
+  isStuck: boolean;
   onLoad: () => void;
 }
 
 /** Heads a thread that goes further back than what is loaded. */
-export function EarlierMessages({ isLoading, onLoad }: Props): ReactElement {
+export function EarlierMessages({
+  isLoading,
+  isStuck,
+  onLoad,
+}: Props): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
   const { accent } = useColors();
   return (
@@ -23,6 +29,8 @@ export function EarlierMessages({ isLoading, onLoad }: Props): ReactElement {
           variant="plain"
           label={t('thread.earlier')}
           onPress={onLoad}
+          // Tab into the thread would otherwise jump up here, from wherever the reader is.
+          tabIndex={isStuck ? 0 : -1}
         />
       )}
     </View>

@@ -83,18 +83,14 @@ export function ThreadHistory({
       void messaging.loadOlder(peer, { backTo: readUpTo });
   }, [isFirstUnreadEarlier, isLoadingOlder, messaging, peer, readUpTo]);
 
-  const [spoken, setSpoken] = useState<string | null>(null);
+  const [spoken, setSpoken] = useState<(typeof unread)[number]>();
   const arrival = unread.at(-1);
-  const news =
-    arrival && !missed.includes(arrival)
-      ? t('thread.arrival', {
-          name: otherName,
-          text: arrival.text ?? t('row.photo'),
-        })
-      : spoken;
-  if (news !== spoken) setSpoken(news);
+  if (arrival && !missed.includes(arrival) && arrival.id !== spoken?.id)
+    setSpoken(arrival);
 
+  const [askedBefore, setAskedBefore] = useState<string>();
   function loadOlder(): void {
+    setAskedBefore(messages[0]?.id);
     if (hasOlder) void messaging.loadOlder(peer);
   }
 
@@ -119,7 +115,11 @@ export function ThreadHistory({
         onSeen={({ sentAt }) => void messaging.markRead(peer, sentAt)}
         earlier={
           hasOlder ? (
-            <EarlierMessages isLoading={isLoadingOlder} onLoad={loadOlder} />
+            <EarlierMessages
+              isLoading={isLoadingOlder}
+              isStuck={askedBefore === messages[0]?.id}
+              onLoad={loadOlder}
+            />
           ) : null
         }
         onNearStart={loadOlder}
@@ -156,7 +156,17 @@ export function ThreadHistory({
   return (
     <>
       {content()}
-      <Announcer text={isBeingRead ? spoken : null} />
+      <Announcer
+        subject={spoken?.id}
+        text={
+          isBeingRead && spoken
+            ? t('thread.arrival', {
+                name: otherName,
+                text: spoken.text ?? t('row.photo'),
+              })
+            : null
+        }
+      />
     </>
   );
 }

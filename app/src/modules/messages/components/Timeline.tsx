@@ -71,7 +71,7 @@ export function Timeline({
   const [openingIndex] = useState(indexOfMarker);
 
   const glance = useGlance(() => {
-    if (!isBeingRead || !list.current) return;
+    if (!isBeingRead || !list.current || isPassing()) return;
     // A list too short to scroll misjudges its own offset.
     const endIndex = isFollowing
       ? entries.length
@@ -84,11 +84,8 @@ export function Timeline({
   });
   useEffect(glance, [glance, entries, isBeingRead]);
 
-  const { isFollowing, handlers, goToEnd, stopAt } = useScrollFollower(
-    list,
-    openingIndex === undefined,
-    glance,
-  );
+  const { isFollowing, handlers, goToEnd, stopAt, isPassing } =
+    useScrollFollower(list, openingIndex === undefined, glance);
   useImperativeHandle(ref, () => ({ goToEnd }), [goToEnd]);
 
   // What was missed may load after the thread has opened, or come while the app was away.

@@ -15,6 +15,8 @@ interface ScrollFollower {
   goToEnd(): void;
   /** Puts a row at the top, unless the reader has scrolled away from the end. */
   stopAt(index: number): void;
+  /** True on the way to such a row: what shows meanwhile is not being read. */
+  isPassing(): boolean;
 }
 
 const endSlack = 32;
@@ -27,6 +29,7 @@ export function useScrollFollower<Item>(
 ): ScrollFollower {
   const [isFollowing, setIsFollowing] = useState(startsAtEnd);
   const place = useRef({ following: startsAtEnd, offset: 0, hidden: 0 });
+  const passing = useRef(false);
 
   const actions = useMemo(() => {
     function follow(following: boolean): void {
@@ -73,8 +76,15 @@ export function useScrollFollower<Item>(
       stopAt(index: number): void {
         if (!place.current.following) return;
         follow(false);
-        void list.current?.scrollToIndex({ index });
+        passing.current = true;
+        void Promise.resolve(
+          list.current?.scrollToIndex({ index, animated: false }),
+        ).then(() => {
+          passing.current = false;
+          onMove();
+        });
       },
+      isPassing: (): boolean => passing.current,
     };
   }, [list, onMove]);
 

@@ -36,7 +36,7 @@ export function ThreadScreen({
   route: { params },
   navigation,
 }: ScreenProps<'Thread'>): ReactElement {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'common']);
   const { communityId, userId } = params;
   const peer = useMemo(() => ({ communityId, userId }), [communityId, userId]);
   const messaging = useMessaging();
@@ -93,6 +93,7 @@ export function ThreadScreen({
   return (
     <Screen
       title={name}
+      pageTitle={t('common:tabs.Messages')}
       subtitle={isInActiveCommunity ? undefined : conversation?.communityName}
       leading={
         <Avatar
