@@ -1,8 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
+import type { Mode } from './e2e/support/fixtures';
 import { launchOptions } from './scripts/browser';
 
-export default defineConfig({
+const everyJourney = process.env.KEYBOARD === 'all';
+
+export default defineConfig<object, Mode>({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -13,4 +16,24 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: { launchOptions, actionTimeout: 20_000 },
+  projects: [
+    { name: 'pointer', grepInvert: /@keyboard/ },
+    {
+      name: 'keyboard',
+      grep: everyJourney ? undefined : /acceptance \d+:|@keyboard/,
+      // These set the screen and the text size themselves.
+      grepInvert: /accessibility\.spec|@wide/,
+      use: {
+        byKeyboard: true,
+        launchOptions: {
+          ...launchOptions,
+          args: [
+            ...launchOptions.args,
+            '--blink-settings=defaultFontSize=32',
+            '--disable-smooth-scrolling',
+          ],
+        },
+      },
+    },
+  ],
 });

@@ -8,6 +8,7 @@ import {
   MINUTE,
   networkOf,
   test,
+  testFromScratch,
   type TestCommunity,
   type TestPerson,
 } from './support';
@@ -122,30 +123,32 @@ test('acceptance 6: the author sees an alert acknowledged, then resolved', async
   await expect(ana.getByRole('textbox', { name: 'Note' })).toBeHidden();
 });
 
-test('the form needs a category, keeps its draft, and sends nothing unconfirmed', async ({
-  community,
-  open,
-}) => {
-  await community.addMember('Ben');
-  const page = await open(await community.addMember('Ana'), '/alerts/new');
-  await expect(button(page, 'Call 112')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Description' }).fill('Smell of gas');
-  await button(page, 'Continue').click();
-  await expect(shown(page, 'This is required.')).toBeInViewport();
+testFromScratch(
+  'the form needs a category, keeps its draft, and sends nothing unconfirmed',
+  async ({ community, open }) => {
+    await community.addMember('Ben');
+    const page = await open(await community.addMember('Ana'), '/alerts/new');
+    await expect(button(page, 'Call 112')).toBeVisible();
+    await page
+      .getByRole('textbox', { name: 'Description' })
+      .fill('Smell of gas');
+    await button(page, 'Continue').click();
+    await expect(shown(page, 'This is required.')).toBeInViewport();
 
-  await page.getByRole('radio', { name: 'Other', exact: true }).click();
-  await button(page, 'Continue').click();
-  await expect(
-    page.getByText('All 2 other members will be told.'),
-  ).toBeVisible();
-  await button(page, 'Cancel').click();
-  await page.reload();
+    await page.getByRole('radio', { name: 'Other', exact: true }).click();
+    await button(page, 'Continue').click();
+    await expect(
+      page.getByText('All 2 other members will be told.'),
+    ).toBeVisible();
+    await button(page, 'Cancel').click();
+    await page.reload();
 
-  await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue(
-    'Smell of gas',
-  );
-  expect(await stored(community)).toEqual([]);
-});
+    await expect(
+      page.getByRole('textbox', { name: 'Description' }),
+    ).toHaveValue('Smell of gas');
+    expect(await stored(community)).toEqual([]);
+  },
+);
 
 test('an alert written offline says that nobody was told, and arrives once, with both times and its photo, whatever the clock', async ({
   community,

@@ -1,7 +1,7 @@
 // Whoever cannot go on is told why, where they are, and loses nothing.
 import { randomUUID } from 'node:crypto';
 import { ask, reply } from '../server/src/testing/help';
-import { expect, networkOf, test } from './support';
+import { expect, networkOf, test, testFromScratch } from './support';
 import { answer, expectScreen, press, type } from './support/accounts';
 
 const leak = community => ({
@@ -147,30 +147,29 @@ test('a manager who opens the app sees the alert of another building', async ({
   await expect(page.getByRole('button', { name: /Water leak/ })).toBeVisible();
 });
 
-test('a founder is led to invite, and the whole invitation can be pasted as the code', async ({
-  server,
-  community,
-  open,
-}) => {
-  const founder = await open(community.referent, '/feed');
-  await press(founder, /Invite your neighbours/);
-  await press(founder, 'Create code');
-  await press(founder, /^Share /);
-  await expect(
-    founder.getByText('Invitation link copied').first(),
-  ).toBeVisible();
-  const invitation = await founder.evaluate(() =>
-    navigator.clipboard.readText(),
-  );
-  await press(founder, 'Back');
+testFromScratch(
+  'a founder is led to invite, and the whole invitation can be pasted as the code',
+  async ({ server, community, open }) => {
+    const founder = await open(community.referent, '/feed');
+    await press(founder, /Invite your neighbours/);
+    await press(founder, 'Create code');
+    await press(founder, /^Share /);
+    await expect(
+      founder.getByText('Invitation link copied').first(),
+    ).toBeVisible();
+    const invitation = await founder.evaluate(() =>
+      navigator.clipboard.readText(),
+    );
+    await press(founder, 'Back');
 
-  const page = await open(await server.createPerson('Ana'));
-  await type(page, 'Invitation code', invitation);
-  await press(page, 'Continue');
-  await press(page, 'Confirm and join');
-  await expectScreen(page, 'Feed');
-  await expect(founder.getByText('Invite your neighbours')).toBeHidden();
-});
+    const page = await open(await server.createPerson('Ana'));
+    await type(page, 'Invitation code', invitation);
+    await press(page, 'Continue');
+    await press(page, 'Confirm and join');
+    await expectScreen(page, 'Feed');
+    await expect(founder.getByText('Invite your neighbours')).toBeHidden();
+  },
+);
 
 test('someone pestered by a hidden neighbour blocks them from the reply, and a referent can write to both', async ({
   community,

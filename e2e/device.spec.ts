@@ -1,14 +1,10 @@
 // What the web app keeps in the browser: itself, and the account's data.
 import type { Page } from '@playwright/test';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 
 import {
   expect,
   makePhoto,
   networkOf,
-  startTestServer,
   test,
   type TestCommunity,
   type TestPerson,
@@ -24,38 +20,8 @@ import {
   untilInstalled,
   write,
 } from './support/messages';
-
-/** Every key and value in the browser's storage. A stored file shows as "[file]". */
-function stored(page: Page): Promise<string> {
-  return page.evaluate(async () => {
-    const result = <T>(request: IDBRequest<T>) =>
-      new Promise<T>(
-        resolve => (request.onsuccess = () => resolve(request.result)),
-      );
-    const found: unknown[] = [{ ...localStorage }, { ...sessionStorage }];
-    for (const { name } of await indexedDB.databases()) {
-      const database = await result(indexedDB.open(name!));
-      for (const storeName of Array.from(database.objectStoreNames)) {
-        const store = database.transaction(storeName).objectStore(storeName);
-        found.push(
-          await Promise.all([
-            result(store.getAllKeys()),
-            result(store.getAll()),
-          ]),
-        );
-      }
-      database.close();
-    }
-    for (const name of await caches.keys()) {
-      found.push(
-        (await (await caches.open(name)).keys()).map(({ url }) => url),
-      );
-    }
-    return JSON.stringify(found, (_key, value) =>
-      value instanceof Blob ? '[file]' : value,
-    );
-  });
-}
+import { stored } from './support/secrets/device';
+import { testOnCopy } from './support/web-build';
 
 /** Has the device store a door code, a message, a photo and a draft. */
 async function fillDevice(
@@ -158,36 +124,15 @@ test('a photo that was seen shows again with no connection', async ({
     .toBeGreaterThan(0);
 });
 
-test('without a DSN, the browser never fetches Sentry', async ({ open }) => {
-  const page = await open(null);
-  await untilInstalled(page);
-  const fetched = await page.evaluate(() =>
-    performance.getEntriesByType('resource').map(({ name }) => name),
-  );
-  expect(fetched.join() + (await stored(page))).not.toMatch(/sentry/i);
-});
-
-test('a new release shows at the next start, and then starts offline too', async ({
-  browser,
-}) => {
-  const webDir = await mkdtemp(join(tmpdir(), 'doorstep-web-'));
-  await cp('dist/web', webDir, {
-    recursive: true,
-    filter: path => !/\.(br|gz)$/.test(path),
-  });
-  const server = await startTestServer({ webDir });
-  const page = await browser.newPage();
-  const edit = async (name: string, from: RegExp, to: string) => {
-    const file = join(webDir, name);
-    await writeFile(file, (await readFile(file, 'utf8')).replace(from, to));
-  };
-  const release = page.locator('html');
-  try {
-    await page.goto(server.url);
+testOnCopy(
+  'a new release shows at the next start, and then starts offline too',
+  async ({ server, webBuild, open }) => {
+    const page = await open(null);
+    const release = page.locator('html');
     await untilInstalled(page);
     const [first] = await page.evaluate(() => caches.keys());
-    await edit('index.html', /<html/, '<html data-release="next"');
-    await edit('service-worker.js', new RegExp(first!, 'g'), 'next');
+    await webBuild.edit(/index\.html$/, /<html/, '<html data-release="next"');
+    await webBuild.edit(/service-worker\.js$/, new RegExp(first!, 'g'), 'next');
 
     await page.reload();
     await expect(release).toHaveAttribute('data-release', 'next');
@@ -204,9 +149,5 @@ test('a new release shows at the next start, and then starts offline too', async
     await page.reload();
     await expect(release).toHaveAttribute('data-release', 'next');
     await expectScreen(page, 'Doorstep');
-  } finally {
-    await page.close();
-    await server.close();
-    await rm(webDir, { recursive: true });
-  }
-});
+  },
+);

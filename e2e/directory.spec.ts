@@ -135,11 +135,10 @@ test('your own profile leads to its form, and the directory follows the change',
 });
 
 test('someone blocked from their profile, even offline, is unblocked from Settings', async ({
-  community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   const blocked = async () => (await ana.call('listBlocks')).items.length;
   const page = await open(ana, `/directory/${ben.id}`);
   await expect(page.getByRole('heading', { name: 'Ben' })).toBeVisible();
@@ -173,8 +172,7 @@ test('a directory of 10,000 pages as it scrolls, and finds its last member', asy
   await expect(page.getByText('Resident 09999')).toBeInViewport();
 });
 
-test('you can remove your photo', async ({ community, open }) => {
-  const ana = await community.addMember('Ana');
+test('you can remove your photo', async ({ ana, open }) => {
   const { url } = await ana.upload(await makePhoto());
   await ana.call('updateMe', { body: { photoUrl: url } });
   const page = await open(ana, '/directory');

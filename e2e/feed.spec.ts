@@ -353,7 +353,10 @@ test('a feed that cannot be loaded offers Retry, and still offers Raise alert', 
   await expect(page.getByRole('button', { name: 'Raise alert' })).toBeVisible();
   // The app also retries by itself, so the server mends only at the press.
   await page.exposeFunction('mend', () => (broken = false));
-  await page.evaluate("addEventListener('pointerdown', mend, true)");
+  await page.evaluate(`
+    addEventListener('pointerdown', mend, true);
+    addEventListener('keydown', ({ key }) => key === 'Enter' && mend(), true);
+  `);
   await page.getByRole('button', { name: 'Retry' }).click({ delay: 200 });
   await expect(page.getByText('No news yet.')).toBeVisible();
 });

@@ -5,7 +5,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-import { expect, networkOf, test } from './support';
+import { modules } from '../server/src/module-list';
+import { closeContext, openContext } from '../server/src/platform/open';
+import { readSettings } from '../server/src/platform/settings';
+import { makeCommunity } from '../server/src/testing/makers';
+import { expect, Mailbox, networkOf, test } from './support';
 import {
   answer,
   expectScreen,
@@ -22,6 +26,9 @@ import {
   shownTexts,
   write,
 } from './support/messages';
+import { plantSecrets } from './support/secrets/plant';
+import { tapPage } from './support/secrets/responses';
+import { SecretWatch } from './support/secrets/watch';
 
 // The package check points this at the command that it installed.
 const command = process.env.DOORSTEP_COMMAND ?? resolve('dist/doorstep.js');
@@ -30,19 +37,22 @@ const command = process.env.DOORSTEP_COMMAND ?? resolve('dist/doorstep.js');
 class Demo {
   url = '';
   printed = '';
+  readonly logs: string[] = [];
   stop = async () => {};
 
-  constructor(private readonly folder: string) {}
+  constructor(readonly folder: string) {}
 
   async start() {
     const port = this.url ? new URL(this.url).port : '0';
     const child = spawn(process.execPath, [command, 'demo', '--port', port], {
       cwd: this.folder,
-      stdio: ['ignore', 'pipe', 'inherit'],
+      stdio: ['ignore', 'pipe', 'pipe'],
     });
     const exited = once(child, 'exit');
     this.printed = '';
     child.stdout.on('data', text => (this.printed += text));
+    child.stderr.on('data', line => this.logs.push(String(line)));
+    child.stderr.pipe(process.stderr);
     this.stop = async () => {
       child.kill();
       await exited;
@@ -67,6 +77,20 @@ const demoTest = test.extend<{ demo: Demo }>({
     await rm(folder, { recursive: true });
   },
   origin: ({ demo }, use) => use(demo.url),
+  // Planted next door, through the database as a command would.
+  async secrets({ demo: { folder, url, logs } }, use) {
+    const settings = readSettings({}, join(folder, 'demo-data'));
+    const ctx = await openContext(modules, { settings, isDemo: true });
+    const nextDoor = await makeCommunity({ ctx, url }, {});
+    await plantSecrets(nextDoor);
+    const mailbox = new Mailbox();
+    const watch = new SecretWatch({ url, ctx, mailbox, logs });
+    await use(watch);
+    watch.stop();
+    const leaks = await watch.leaks();
+    await closeContext(ctx);
+    expect(leaks).toEqual([]);
+  },
 });
 
 async function moveIn(page: Page, demo: Demo, name: string, email: string) {
@@ -88,10 +112,12 @@ const openTab = (page: Page, name: string) =>
 
 demoTest(
   'two newcomers join the demo, help and message each other, and a restart loses nothing',
-  async ({ demo, open }) => {
+  async ({ demo, secrets, open }) => {
     const title = 'A ladder for an hour';
     const zoe = await open(null);
     const yann = await open(null);
+    for (const page of [zoe, yann])
+      tapPage(page, call => secrets.hearCall(call));
     await moveIn(zoe, demo, 'Zoé Marchand', 'zoe@example.org');
     await moveIn(yann, demo, 'Yann Keller', 'yann@example.org');
 
@@ -130,6 +156,7 @@ demoTest(
     await demo.start();
     // A new device has no cache to answer from.
     const laptop = await open(null, '/messages');
+    tapPage(laptop, call => secrets.hearCall(call));
     await signIn(laptop, 'zoe@example.org');
     await conversationRow(laptop, 'Yann Keller').click();
     await expect

@@ -97,9 +97,9 @@ test('the form counts characters as a person does, near its limits', async ({
 
 test('a photo taken on its side is upright in the request and its thumbnail', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, '/help/new');
   await type(page, 'Title', 'This leak');
   await attach(
@@ -126,9 +126,9 @@ test('a photo taken on its side is upright in the request and its thumbnail', as
 
 test('earlier requests appear while typing, and opening one keeps the draft', async ({
   community,
+  ben,
   open,
 }) => {
-  const ben = await community.addMember('Ben');
   await reply(
     community.referent,
     await ask(ben, community, 'Plumber?'),
@@ -160,9 +160,9 @@ test('earlier requests appear while typing, and opening one keeps the draft', as
 
 test('the tab counts unseen requests and replies to yours', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const own = await ask(ana, community, 'Drill');
   const page = await open(ana, '/info');
   const tab = (name: string) => page.getByRole('tab', { name, exact: true });
@@ -188,9 +188,9 @@ test.describe('with mail', () => {
   test('someone who stays away gets a mail, whose link opens the request', async ({
     server,
     community,
+    ben,
     open,
   }) => {
-    const ben = await community.addMember('Ben');
     await ask(community.referent, community, 'Ladder');
     server.clock.advance(11 * MINUTE);
     await server.runJobs();
@@ -202,9 +202,9 @@ test.describe('with mail', () => {
 
 test('offline, a request survives a restart with its photo, can be edited or discarded, and posts once', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, '/help');
   await whenLive(page);
   await page.evaluate(() => navigator.serviceWorker.ready);
@@ -241,9 +241,9 @@ test('offline, a request survives a restart with its photo, can be edited or dis
 
 test('a request that goes out while it is being edited takes the edit', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, '/help');
   await whenLive(page);
   await networkOf(page).airplaneMode();
@@ -260,9 +260,9 @@ test('a request that goes out while it is being edited takes the edit', async ({
 
 test('on a weak signal, a request whose answer is lost is posted and pushed once', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const socket = await community.referent.connect();
   const page = await open(ana, '/help');
   let attempts = 0;
@@ -284,9 +284,9 @@ test('on a weak signal, a request whose answer is lost is posted and pushed once
 
 test('an unsubmitted form is kept as a draft, and never sent', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, '/help');
   await press(page, 'Ask');
   await type(page, 'Title', 'Half a thought');

@@ -23,9 +23,9 @@ async function write(page: Page, text: string) {
 
 test('replies and counts are live, and notify only those involved who did not mute', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const request = await ask(ana, community, 'Drill');
   const author = await open(ana, `/help/${request.id}`);
   const replier = await open(
@@ -162,9 +162,9 @@ for (const kind of ['request', 'reply']) {
 
 test('authors edit and delete what they wrote, and edits are marked', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const request = await ask(ana, community, 'Dril');
   await reply(ana, request, 'Any sise');
   const author = await open(ana, `/help/${request.id}`);
@@ -226,8 +226,11 @@ test('a reply to a request resolved meanwhile says why, and keeps its text', asy
   await expect(shown(page, '1 reply')).toBeVisible();
 });
 
-test('a request and a reply can be reported', async ({ community, open }) => {
-  const ana = await community.addMember('Ana');
+test('a request and a reply can be reported', async ({
+  community,
+  ana,
+  open,
+}) => {
   const request = await ask(ana, community, 'Cheap watches');
   await reply(ana, request, 'Very cheap');
   const page = await open(

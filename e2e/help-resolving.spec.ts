@@ -12,6 +12,7 @@ import {
   shown,
   whenLive,
 } from './support/help';
+import { scrollTo } from './support/messages';
 
 test.use({ serverOptions: { env: { REQUESTS_PER_DAY: '100' } } });
 
@@ -58,8 +59,7 @@ test('the author picks the reply that helped, its writer is thanked, and it can 
   await expect(card(helper, 'Plumber?')).toBeVisible();
 });
 
-test('resolving works offline', async ({ community, open }) => {
-  const ana = await community.addMember('Ana');
+test('resolving works offline', async ({ community, ana, open }) => {
   const request = await ask(ana, community, 'Drill');
   const page = await open(ana, '/help');
   await card(page, 'Drill').click();
@@ -77,9 +77,9 @@ test('resolving works offline', async ({ community, open }) => {
 
 test('the list filters by replies, author, status and type', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   await ana.call('resolveHelp', at(await ask(ana, community, 'Dentist')));
   await reply(
     ana,
@@ -144,10 +144,10 @@ test('a new request shows at the top, and moves nothing for someone reading furt
   await expect(card(page, 'Old 24')).toBeVisible();
   await whenLive(page);
   await ask(community.referent, community, 'First');
-  await expect(card(page, 'First')).toBeInViewport({ ratio: 1 });
+  await expect(shown(page, 'First')).toBeInViewport({ ratio: 1 });
 
-  await page.mouse.move(150, 500);
-  await page.mouse.wheel(0, 600);
+  await scrollTo(page, card(page, 'Old 19'), 600);
+  await card(page, 'Old 20').hover();
   await expect(card(page, 'Old 24')).not.toBeInViewport();
   const topOf = async () =>
     Math.round((await card(page, 'Old 20').boundingBox())!.y);
@@ -161,9 +161,9 @@ test('a new request shows at the top, and moves nothing for someone reading furt
 test('search finds old answers, whatever the accents, case or order', async ({
   server,
   community,
+  ben,
   open,
 }) => {
-  const ben = await community.addMember('Ben');
   const old = await ask(ben, community, 'Plumber?');
   await reply(community.referent, old, 'Mrs Benali, 10% off');
   await ben.call('resolveHelp', at(old));

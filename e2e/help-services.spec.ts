@@ -92,9 +92,9 @@ test('acceptance 11: after 48 hours, "Browse services" opens the services of the
 test("the link comes at 48 hours by the server's clock, on a screen left open", async ({
   server,
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const request = await ask(ana, community, 'Piano');
   await reply(community.referent, request, 'Perhaps');
   server.clock.advance(47 * HOUR + 59 * MINUTE);
@@ -123,9 +123,9 @@ test("the link comes at 48 hours by the server's clock, on a screen left open", 
 test('the author is asked once whether it is still needed, across a restart', async ({
   server,
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   await ask(ana, community, 'Piano');
   await server.restart();
   const page = await open(ana, '/info');

@@ -118,7 +118,7 @@ for (const [name, count] of [
     await expect(viewer.getByText(`Page 1 of ${count}`)).toBeVisible();
     const last = viewer.locator('.page').last();
     await expect(last.locator('canvas')).toHaveCount(0);
-    await last.scrollIntoViewIfNeeded();
+    await viewer.getByRole('document', { name: 'Minutes' }).press('End');
     await expect(last.locator('.textLayer')).toContainText(/\p{L}{4}/u);
     expect(await viewer.locator('.page canvas').count()).toBeLessThan(12);
   });

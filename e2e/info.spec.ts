@@ -7,6 +7,7 @@ import {
   makePdf,
   networkOf,
   test,
+  testFromScratch,
   type TestCommunity,
 } from './support';
 import { answer, press, type } from './support/accounts';
@@ -32,7 +33,7 @@ async function attach(page: Page, name: string, buffer: Buffer) {
   await (await chooser).setFiles({ name, buffer, mimeType: 'application/pdf' });
 }
 
-/** The headings as the eye meets them: the list recycles its rows in any order. */
+/** The headings as the eye meets them. */
 const headingsFromTop = (page: Page, level: number) =>
   page
     .getByRole('heading', { level })
@@ -45,104 +46,108 @@ const headingsFromTop = (page: Page, level: number) =>
         .map(heading => heading.textContent),
     );
 
-test('acceptance 7: a referent adds a bin day for Tuesday, and a member sees it under Bin days', async ({
-  community,
-  open,
-}) => {
-  const member = await open(await community.addMember('Ana'), '/info');
-  await expect(
-    member.getByText("Your referent hasn't added information yet."),
-  ).toBeVisible();
-  await expect(
-    member.getByRole('button', { name: 'Add information' }),
-  ).toHaveCount(0);
+testFromScratch(
+  'acceptance 7: a referent adds a bin day for Tuesday, and a member sees it under Bin days',
+  async ({ community, open }) => {
+    const member = await open(await community.addMember('Ana'), '/info');
+    await expect(
+      member.getByText("Your referent hasn't added information yet."),
+    ).toBeVisible();
+    await expect(
+      member.getByRole('button', { name: 'Add information' }),
+    ).toHaveCount(0);
 
-  const referent = await open(community.referent, '/info');
-  await expect(
-    referent.getByText("Add your building's information."),
-  ).toBeVisible();
-  await startEntry(referent, 'Bin days', 'Recycling');
-  await referent.getByRole('radio', { name: 'Tuesday' }).click();
-  await press(referent, 'Save');
+    const referent = await open(community.referent, '/info');
+    await expect(
+      referent.getByText("Add your building's information."),
+    ).toBeVisible();
+    await startEntry(referent, 'Bin days', 'Recycling');
+    await referent.getByRole('radio', { name: 'Tuesday' }).click();
+    await press(referent, 'Save');
 
-  await expect(member.getByRole('heading', { name: 'Bin days' })).toBeVisible();
-  await expect(
-    member.getByRole('heading', { name: 'Recycling' }),
-  ).toBeVisible();
-  await expect(member.getByText('Tuesday')).toBeVisible();
-  await expect(member.getByRole('button', { name: /^Options/ })).toHaveCount(0);
-  expect(await stored(community)).toMatchObject([
-    { section: 'bins', weekday: 2 },
-  ]);
-});
-
-test('the seven sections come in order, with bin days by weekday, and stay readable offline', async ({
-  community,
-  open,
-}) => {
-  await add(community, { section: 'bins', title: 'Glass', weekday: 6 });
-  await add(community, { section: 'bins', title: 'Paper', weekday: 1 });
-  for (const section of [
-    'contacts',
-    'welcome',
-    'suppliers',
-    'documents',
-    'codes',
-  ] as const) {
-    await add(community, {
-      section,
-      title: `Our ${section}`,
-      body: 'Some text',
-    });
-  }
-  await add(community, {
-    section: 'rules',
-    title: 'Quiet',
-    body: `${'Hush. '.repeat(80)}The end.`,
-  });
-  const page = await open(await community.addMember('Ana'), '/info', {
-    viewport: { width: 390, height: 2000 },
-  });
-  await expect
-    .poll(() => headingsFromTop(page, 2))
-    .toEqual([
-      'Access codes',
-      'Documents',
-      'Rules',
-      'Bin days',
-      'Supplier contacts',
-      'Welcome guide',
-      'Useful contacts',
+    await expect(
+      member.getByRole('heading', { name: 'Bin days' }),
+    ).toBeVisible();
+    await expect(
+      member.getByRole('heading', { name: 'Recycling' }),
+    ).toBeVisible();
+    await expect(member.getByText('Tuesday')).toBeVisible();
+    await expect(member.getByRole('button', { name: /^Options/ })).toHaveCount(
+      0,
+    );
+    expect(await stored(community)).toMatchObject([
+      { section: 'bins', weekday: 2 },
     ]);
-  expect((await headingsFromTop(page, 3)).slice(3, 5)).toEqual([
-    'Paper',
-    'Glass',
-  ]);
+  },
+);
 
-  await networkOf(page).airplaneMode();
-  await page.getByRole('tab', { name: 'Feed' }).click();
-  await page.getByRole('tab', { name: 'Info' }).click();
-  await expect(page.getByText('The end.')).toHaveCount(0);
-  await press(page, 'Read all');
-  await expect(page.getByText('The end.')).toBeVisible();
-});
+testFromScratch(
+  'the seven sections come in order, with bin days by weekday, and stay readable offline',
+  async ({ community, open }) => {
+    await add(community, { section: 'bins', title: 'Glass', weekday: 6 });
+    await add(community, { section: 'bins', title: 'Paper', weekday: 1 });
+    for (const section of [
+      'contacts',
+      'welcome',
+      'suppliers',
+      'documents',
+      'codes',
+    ] as const) {
+      await add(community, {
+        section,
+        title: `Our ${section}`,
+        body: 'Some text',
+      });
+    }
+    await add(community, {
+      section: 'rules',
+      title: 'Quiet',
+      body: `${'Hush. '.repeat(80)}The end.`,
+    });
+    const page = await open(await community.addMember('Ana'), '/info', {
+      viewport: { width: 390, height: 2000 },
+    });
+    await expect
+      .poll(() => headingsFromTop(page, 2))
+      .toEqual([
+        'Access codes',
+        'Documents',
+        'Rules',
+        'Bin days',
+        'Supplier contacts',
+        'Welcome guide',
+        'Useful contacts',
+      ]);
+    expect((await headingsFromTop(page, 3)).slice(3, 5)).toEqual([
+      'Paper',
+      'Glass',
+    ]);
 
-test('an access code is hidden until tapped, and again after leaving', async ({
-  community,
-  open,
-}) => {
-  await add(community, { section: 'codes', title: 'Gate', body: 'K4521B' });
-  const page = await open(await community.addMember('Ana'), '/info');
-  await expect(page.getByText('Tap to show')).toBeVisible();
-  expect(await page.content()).not.toContain('K4521B');
+    await networkOf(page).airplaneMode();
+    await page.getByRole('tab', { name: 'Feed' }).click();
+    await page.getByRole('tab', { name: 'Info' }).click();
+    await expect(page.getByText('The end.')).toHaveCount(0);
+    await press(page, 'Read all');
+    await expect(page.getByText('The end.')).toBeVisible();
+  },
+);
 
-  await press(page, 'Show code: Gate');
-  await expect(page.getByText('K4521B')).toBeVisible();
-  await page.getByRole('tab', { name: 'Help' }).click();
-  await page.getByRole('tab', { name: 'Info' }).click();
-  await expect(page.getByText('Tap to show')).toBeVisible();
-  expect(await page.content()).not.toContain('K4521B');
-});
+testFromScratch(
+  'an access code is hidden until tapped, and again after leaving',
+  async ({ community, open }) => {
+    await add(community, { section: 'codes', title: 'Gate', body: 'K4521B' });
+    const page = await open(await community.addMember('Ana'), '/info');
+    await expect(page.getByText('Tap to show')).toBeVisible();
+    expect(await page.content()).not.toContain('K4521B');
+
+    await press(page, 'Show code: Gate');
+    await expect(page.getByText('K4521B')).toBeVisible();
+    await page.getByRole('tab', { name: 'Help' }).click();
+    await page.getByRole('tab', { name: 'Info' }).click();
+    await expect(page.getByText('Tap to show')).toBeVisible();
+    expect(await page.content()).not.toContain('K4521B');
+  },
+);
 
 test('a phone number calls', async ({ community, open }) => {
   await add(community, {
@@ -161,101 +166,101 @@ test('a phone number calls', async ({ community, open }) => {
   );
 });
 
-test('a referent mends a mistake on the form, keeps a draft, edits and deletes', async ({
-  community,
-  open,
-}) => {
-  const page = await open(community.referent, '/info');
-  await startEntry(page, 'Useful contacts', 'Caretaker');
-  await type(page, 'Phone number', 'ring twice');
-  await press(page, 'Save');
-  await expect(page.getByText('Enter a phone number.')).toBeVisible();
-  await press(page, 'Back');
-  await startEntry(page, 'Useful contacts');
-  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(
-    'Caretaker',
-  );
-  await type(page, 'Phone number', '06 39 98 12 34');
-  await press(page, 'Save');
+testFromScratch(
+  'a referent mends a mistake on the form, keeps a draft, edits and deletes',
+  async ({ community, open }) => {
+    const page = await open(community.referent, '/info');
+    await startEntry(page, 'Useful contacts', 'Caretaker');
+    await type(page, 'Phone number', 'ring twice');
+    await press(page, 'Save');
+    await expect(page.getByText('Enter a phone number.')).toBeVisible();
+    await press(page, 'Back');
+    await startEntry(page, 'Useful contacts');
+    await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(
+      'Caretaker',
+    );
+    await type(page, 'Phone number', '06 39 98 12 34');
+    await press(page, 'Save');
 
-  await press(page, 'Options for Caretaker');
-  await answer(page, 'Edit');
-  await type(page, 'Title', 'Lodge');
-  await press(page, 'Save');
-  await press(page, 'Options for Lodge');
-  expect(await stored(community)).toMatchObject([
-    { title: 'Lodge', phone: '06 39 98 12 34' },
-  ]);
-  await answer(page, 'Delete');
-  await expect(page.getByText('Delete “Lodge”?')).toBeVisible();
-  await answer(page, 'Delete');
-  await expect(
-    page.getByText("Add your building's information."),
-  ).toBeVisible();
+    await press(page, 'Options for Caretaker');
+    await answer(page, 'Edit');
+    await type(page, 'Title', 'Lodge');
+    await press(page, 'Save');
+    await press(page, 'Options for Lodge');
+    expect(await stored(community)).toMatchObject([
+      { title: 'Lodge', phone: '06 39 98 12 34' },
+    ]);
+    await answer(page, 'Delete');
+    await expect(page.getByText('Delete “Lodge”?')).toBeVisible();
+    await answer(page, 'Delete');
+    await expect(
+      page.getByText("Add your building's information."),
+    ).toBeVisible();
 
-  await startEntry(page, 'Useful contacts');
-  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('');
-});
+    await startEntry(page, 'Useful contacts');
+    await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('');
+  },
+);
 
-test('what a referent writes offline waits, can be corrected, and arrives once', async ({
-  community,
-  open,
-}) => {
-  await add(community, { section: 'codes', title: 'Gate', body: '1111' });
-  const page = await open(community.referent, '/info');
-  await expect(page.getByText('Tap to show')).toBeVisible();
-  await networkOf(page).airplaneMode();
+testFromScratch(
+  'what a referent writes offline waits, can be corrected, and arrives once',
+  async ({ community, open }) => {
+    await add(community, { section: 'codes', title: 'Gate', body: '1111' });
+    const page = await open(community.referent, '/info');
+    await expect(page.getByText('Tap to show')).toBeVisible();
+    await networkOf(page).airplaneMode();
 
-  await startEntry(page, 'Rules', 'Quiet huors');
-  await press(page, 'Save');
-  await expect(page.getByText('No connection – will retry')).toBeVisible();
-  await press(page, 'Edit');
-  await type(page, 'Title', 'Quiet hours');
-  await press(page, 'Save');
-  await press(page, 'Options for Gate');
-  await answer(page, 'Edit');
-  await type(page, 'Code', '2222');
-  await press(page, 'Save');
-  await expect(page.getByText('No connection – will retry')).toHaveCount(2);
+    await startEntry(page, 'Rules', 'Quiet huors');
+    await press(page, 'Save');
+    await expect(page.getByText('No connection – will retry')).toBeVisible();
+    await press(page, 'Edit');
+    await type(page, 'Title', 'Quiet hours');
+    await press(page, 'Save');
+    await press(page, 'Options for Gate');
+    await answer(page, 'Edit');
+    await type(page, 'Code', '2222');
+    await press(page, 'Save');
+    await expect(page.getByText('No connection – will retry')).toHaveCount(2);
 
-  await networkOf(page).restore();
-  await expect(page.getByRole('button', { name: /^Options/ })).toHaveCount(2);
-  expect(await stored(community)).toMatchObject([
-    { body: '2222' },
-    { title: 'Quiet hours' },
-  ]);
-});
+    await networkOf(page).restore();
+    await expect(page.getByRole('button', { name: /^Options/ })).toHaveCount(2);
+    expect(await stored(community)).toMatchObject([
+      { body: '2222' },
+      { title: 'Quiet hours' },
+    ]);
+  },
+);
 
-test('a document uploads with progress and keeps its name; a file that is none says why', async ({
-  community,
-  open,
-}) => {
-  const page = await open(community.referent, '/info');
-  await startEntry(page, 'Documents', 'Minutes');
-  await press(page, 'Save');
-  await expect(page.getByText('Attach the document.')).toBeVisible();
-  await attach(page, 'Notes.pdf', Buffer.from('plain text'));
-  await press(page, 'Save');
-  await expect(page.getByText(/This file cannot be read/)).toBeVisible();
+testFromScratch(
+  'a document uploads with progress and keeps its name; a file that is none says why',
+  async ({ community, open }) => {
+    const page = await open(community.referent, '/info');
+    await startEntry(page, 'Documents', 'Minutes');
+    await press(page, 'Save');
+    await expect(page.getByText('Attach the document.')).toBeVisible();
+    await attach(page, 'Notes.pdf', Buffer.from('plain text'));
+    await press(page, 'Save');
+    await expect(page.getByText(/This file cannot be read/)).toBeVisible();
 
-  let release = () => {};
-  const held = new Promise<void>(resolve => (release = resolve));
-  await page.context().route('**/uploads', async route => {
-    await held;
-    await route.continue();
-  });
-  await press(page, 'Edit');
-  await press(page, 'Remove file');
-  await attach(page, 'Procès-verbal 2027.pdf', makePdf());
-  await press(page, 'Save');
-  await expect(
-    page.getByRole('progressbar', { name: /Uploading/ }),
-  ).toBeVisible();
-  release();
-  await expect(
-    page.getByRole('button', { name: 'Open Procès-verbal 2027.pdf' }),
-  ).toBeEnabled();
-  expect(await stored(community)).toMatchObject([
-    { title: 'Minutes', fileName: 'Procès-verbal 2027.pdf' },
-  ]);
-});
+    let release = () => {};
+    const held = new Promise<void>(resolve => (release = resolve));
+    await page.context().route('**/uploads', async route => {
+      await held;
+      await route.continue();
+    });
+    await press(page, 'Edit');
+    await press(page, 'Remove file');
+    await attach(page, 'Procès-verbal 2027.pdf', makePdf());
+    await press(page, 'Save');
+    await expect(
+      page.getByRole('progressbar', { name: /Uploading/ }),
+    ).toBeVisible();
+    release();
+    await expect(
+      page.getByRole('button', { name: 'Open Procès-verbal 2027.pdf' }),
+    ).toBeEnabled();
+    expect(await stored(community)).toMatchObject([
+      { title: 'Minutes', fileName: 'Procès-verbal 2027.pdf' },
+    ]);
+  },
+);

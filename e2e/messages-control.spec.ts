@@ -15,10 +15,10 @@ import {
 
 test('you delete your own message for both, and cannot delete theirs', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ben, ana, 'Hello');
   await say(community, ana, ben, 'Wrong thread');
   const anas = await open(ana, threadPath(community, ben));
@@ -43,10 +43,10 @@ test('you delete your own message for both, and cannot delete theirs', async ({
 
 test('a muted thread counts its messages and sends no push', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ana, ben, 'Hello');
   const page = await open(ana, threadPath(community, ben));
 
@@ -68,10 +68,10 @@ test('a muted thread counts its messages and sends no push', async ({
 
 test('blocking closes a thread on both sides, and unblocking opens it', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ben, ana, 'Hello');
   const anas = await open(ana, threadPath(community, ben));
   const bens = await open(ben, threadPath(community, ana));
@@ -94,9 +94,7 @@ test('blocking closes a thread on both sides, and unblocking opens it', async ({
   await expect(bubble(anas, 'Sorry')).toBeVisible();
 });
 
-test('a message can be reported', async ({ community, open }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
+test('a message can be reported', async ({ community, ana, ben, open }) => {
   const [message] = await say(community, ben, ana, 'Something rude');
   const page = await open(ana, threadPath(community, ben));
 
@@ -107,10 +105,10 @@ test('a message can be reported', async ({ community, open }) => {
 
 test('a thread turns read-only at once when the other is removed, and both keep it', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ben, ana, 'I am moving out');
   const anas = await open(ana, threadPath(community, ben));
   const bens = await open(ben, '/messages');
@@ -135,10 +133,10 @@ test('a thread turns read-only at once when the other is removed, and both keep 
 
 test('a thread with a deleted account says so, and keeps its text', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ben, ana, 'Goodbye');
   const page = await open(ana, threadPath(community, ben));
   await expect(bubble(page, 'Goodbye')).toBeVisible();
@@ -156,10 +154,10 @@ test('a thread with a deleted account says so, and keeps its text', async ({
 
 test('a refused message stays with its reason, to be retried or discarded', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ben, ana, 'Hello');
   const page = await open(ana, threadPath(community, ben));
   await expect(bubble(page, 'Hello')).toBeVisible();
@@ -191,9 +189,9 @@ test('a refused message stays with its reason, to be retried or discarded', asyn
 
 test('a hidden member is reached from their request, which the message quotes', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const hidden = await community.addMember('Hugo', { directoryVisible: false });
   const request = await hidden.call('createHelp', {
     params: community.params,

@@ -23,10 +23,10 @@ const offlineBar = 'Offline – showing what is saved on this device';
 for (const outage of ['airplaneMode', 'basement'] as const) {
   test(`acceptance 10: a message sent offline shows "sending", then arrives exactly once (${outage})`, async ({
     community,
+    ana,
+    ben,
     open,
   }) => {
-    const ana = await community.addMember('Ana');
-    const ben = await community.addMember('Ben');
     await say(community, ben, ana, 'Hello');
     const anas = await open(ana, threadPath(community, ben));
     const bens = await open(ben, threadPath(community, ana));
@@ -54,10 +54,10 @@ for (const outage of ['airplaneMode', 'basement'] as const) {
 
 test('a lost confirmation leaves one message and one notification', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   const bensSocket = await ben.connect();
   const page = await open(ana, threadPath(community, ben));
   networkOf(page).lose(frame => frame.type === 'message');
@@ -77,10 +77,10 @@ test('a lost confirmation leaves one message and one notification', async ({
 test('first messages to someone new, one with a photo, survive a restart of both sides and keep their order', async ({
   server,
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   const page = await open(ana, '/directory');
   await expect(page.getByRole('button', { name: 'Ben' })).toBeVisible();
   await untilInstalled(page);
@@ -117,10 +117,10 @@ test('first messages to someone new, one with a photo, survive a restart of both
 test('with no connection the app starts, and shows the list and the last 500 messages', async ({
   server,
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await seedThread(server, community, [ana, ben], 520);
   const page = await open(ana, '/messages');
   await conversationRow(page, 'Ben').click();
@@ -141,10 +141,10 @@ test('with no connection the app starts, and shows the list and the last 500 mes
 
 test('two tabs share one outbox, and each message goes once', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ben, ana, 'Hello');
   const first = await open(ana, threadPath(community, ben));
   await expect(bubble(first, 'Hello')).toBeVisible();
@@ -170,10 +170,10 @@ test('two tabs share one outbox, and each message goes once', async ({
 test('a reconnect catches up on 120 messages, a deletion, a new conversation and the counts', async ({
   server,
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   const [regretted] = await say(community, ben, ana, 'Regretted');
   const page = await open(ana, threadPath(community, ben));
   await expect(bubble(page, 'Regretted')).toBeVisible();
@@ -203,10 +203,10 @@ test('a reconnect catches up on 120 messages, a deletion, a new conversation and
 
 test('after a socket died silently in the background, coming back shows what was sent', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ben, ana, 'Hello');
   const page = await open(ana, threadPath(community, ben));
   await expect(bubble(page, 'Hello')).toBeVisible();
@@ -221,10 +221,10 @@ test('after a socket died silently in the background, coming back shows what was
 
 test("a phone whose clock is a day behind shows the server's order", async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ben, ana, 'Hello');
   const page = await open(ana, '/messages');
   await page.clock.setSystemTime(Date.now() - DAY);
@@ -241,9 +241,9 @@ test("a phone whose clock is a day behind shows the server's order", async ({
 
 test('a device that cannot store a message says so, and keeps the text', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, threadPath(community, community.referent));
   await composer(page).fill('No room for this');
   await page.evaluate(() => {
@@ -261,10 +261,10 @@ test('a device that cannot store a message says so, and keeps the text', async (
 
 test('what an open thread missed while offline starts at a marker, and is not all marked read', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   await say(community, ana, ben, 'Hello');
   const page = await open(ana, threadPath(community, ben));
   await expect(bubble(page, 'Hello')).toBeVisible();

@@ -15,10 +15,10 @@ import {
 
 test('acceptance 9: a message reaches the other device within 3 seconds, and the unread count updates', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   const anas = await open(ana, threadPath(community, ben));
   const bens = await open(ben, threadPath(community, ana));
   await expect(bens.getByText('Say hello to Ana.')).toBeVisible();
@@ -48,9 +48,9 @@ test('acceptance 9: a message reaches the other device within 3 seconds, and the
 
 test('a message shows at once as "sending", then as sent', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, threadPath(community, community.referent));
   networkOf(page).lose(frame => frame.type === 'send');
 
@@ -66,9 +66,9 @@ test('a message shows at once as "sending", then as sent', async ({
 
 test('2000 characters go, and one more is refused with the text kept', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, threadPath(community, community.referent));
   const longest = `${'a'.repeat(1999)}🏳️‍🌈`;
 
@@ -85,10 +85,10 @@ test('2000 characters go, and one more is refused with the text kept', async ({
 
 test('a photo shows its progress, arrives with its text, and opens full screen', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   const anas = await open(ana, threadPath(community, ben), {
     serviceWorkers: 'block',
   });
@@ -117,18 +117,23 @@ test('a photo shows its progress, arrives with its text, and opens full screen',
 test('links open, markup stays text, and text can be copied', async ({
   server,
   community,
+  ana,
+  byKeyboard,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const address = `${server.url}/api/v1/health`;
   const text = `<b>See</b> ${address} please`;
   await say(community, community.referent, ana, text);
   const page = await open(ana, threadPath(community, community.referent));
 
-  await bubble(page, text)
-    .getByText('<b>See</b>')
-    .click({ delay: 700, position: { x: 8, y: 8 } });
-  await page.getByRole('button', { name: 'Copy text' }).click();
+  if (byKeyboard) {
+    await pickOption(page, text, 'Copy text');
+  } else {
+    await bubble(page, text)
+      .getByText('<b>See</b>')
+      .click({ delay: 700, position: { x: 8, y: 8 } });
+    await page.getByRole('button', { name: 'Copy text' }).click();
+  }
   await expect(page.getByText('Copied.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(text);
 
@@ -139,9 +144,9 @@ test('links open, markup stays text, and text can be copied', async ({
 
 test('the composer grows, Enter sends, and Shift+Enter breaks the line', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, threadPath(community, community.referent));
   await composer(page).pressSequentially('Milk');
   const oneLine = (await composer(page).boundingBox())!.height;
@@ -185,10 +190,10 @@ test('a draft stays with its own thread, also after a restart', async ({
 
 test('opening an empty thread shows the other person nothing', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   const bens = await open(ben, '/messages');
   const anas = await open(ana, threadPath(community, ben));
   await expect(anas.getByText('Say hello to Ben.')).toBeVisible();
@@ -202,9 +207,9 @@ test('opening an empty thread shows the other person nothing', async ({
 
 test('Send stays in reach at 320 wide, with 200% text and six typed lines', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const other = await community.addMember(
     'Marie-Antoinette de la Rochefoucauld',
   );

@@ -6,6 +6,7 @@ import {
   press,
   signIn,
 } from './support/accounts';
+import { conversationRow, say } from './support/messages';
 
 test("each screen has its URL, and the browser's Back and Forward follow them", async ({
   community,
@@ -38,6 +39,19 @@ test('a link opens with its tab behind it, and an unknown one opens Feed', async
   await expectScreen(page, 'Feed');
 });
 
+test("a neighbour's name stays out of the browser's history", async ({
+  community,
+  ana,
+  ben,
+  open,
+}) => {
+  await say(community, ben, ana, 'Hello');
+  const page = await open(ana, '/messages');
+  await conversationRow(page, 'Ben').click();
+  await expectScreen(page, 'Ben');
+  await expect(page).toHaveTitle('Messages · Doorstep');
+});
+
 test('Admin is for referents only', async ({ community, open }) => {
   const referent = await open(community.referent);
   await press(referent, 'Admin');
@@ -50,16 +64,20 @@ test('Admin is for referents only', async ({ community, open }) => {
   await expect(member.getByRole('button', { name: 'Admin' })).toBeHidden();
 });
 
-test('a wide screen shows one centred column', async ({ community, open }) => {
-  const page = await open(await community.addMember('Ana'), '/', {
-    viewport: { width: 1280, height: 800 },
-  });
-  await expectScreen(page, 'Feed');
-  expect(await page.getByRole('main').boundingBox()).toMatchObject({
-    x: 300,
-    width: 680,
-  });
-});
+test(
+  'a wide screen shows one centred column',
+  { tag: '@wide' },
+  async ({ community, open }) => {
+    const page = await open(await community.addMember('Ana'), '/', {
+      viewport: { width: 1280, height: 800 },
+    });
+    await expectScreen(page, 'Feed');
+    expect(await page.getByRole('main').boundingBox()).toMatchObject({
+      x: 300,
+      width: 680,
+    });
+  },
+);
 
 test('the focus goes to each new screen and comes back, but a field keeps its own', async ({
   community,

@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, test, testFromScratch } from './support';
 import { press } from './support/accounts';
 import { say, untilConnected } from './support/messages';
 
@@ -23,25 +23,25 @@ test('a toast leaves Raise alert clear, and can be closed', async ({
   await expect(toast).toBeHidden();
 });
 
-test('an alert’s question and Admin count those who joined since the app opened', async ({
-  community,
-  open,
-}) => {
-  const page = await open(community.referent);
-  await untilConnected(page);
-  await press(page, 'Admin');
-  await expect(page.getByText('1 member')).toBeVisible();
-  await press(page, 'Back');
-  await community.addMember('Ana');
-  await press(page, 'Admin');
-  await expect(page.getByText('2 members')).toBeVisible();
+testFromScratch(
+  'an alert’s question and Admin count those who joined since the app opened',
+  async ({ community, open }) => {
+    const page = await open(community.referent);
+    await untilConnected(page);
+    await press(page, 'Admin');
+    await expect(page.getByText('1 member')).toBeVisible();
+    await press(page, 'Back');
+    await community.addMember('Ana');
+    await press(page, 'Admin');
+    await expect(page.getByText('2 members')).toBeVisible();
 
-  await press(page, 'Back');
-  await community.addMember('Ben');
-  const counted = page.waitForResponse(/\/communities$/);
-  await press(page, 'Raise alert');
-  await counted;
-  await page.getByRole('radio', { name: 'Lift' }).click();
-  await press(page, 'Continue');
-  await expect(page.getByText('All 2 other members')).toBeVisible();
-});
+    await press(page, 'Back');
+    await community.addMember('Ben');
+    const counted = page.waitForResponse(/\/communities$/);
+    await press(page, 'Raise alert');
+    await counted;
+    await page.getByRole('radio', { name: 'Lift' }).click();
+    await press(page, 'Continue');
+    await expect(page.getByText('All 2 other members')).toBeVisible();
+  },
+);

@@ -13,9 +13,9 @@ import {
 test('a push names the sender but not the text, and opens the thread in its community', async ({
   server,
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const elsewhere = await server.createCommunity({ name: 'Quai Perrache' });
   await elsewhere.addMember(ana);
   const ben = await elsewhere.addMember('Ben');
@@ -23,7 +23,7 @@ test('a push names the sender but not the text, and opens the thread in its comm
   await untilConnected(page);
 
   await say(elsewhere, ben, ana, 'The code is 4521B');
-  const notice = page.getByRole('status').getByRole('button');
+  const notice = page.getByRole('status').getByRole('button').first();
   await expect(notice).toContainText('Ben');
   await expect(notice).not.toContainText('4521B');
   await notice.click();
@@ -40,10 +40,10 @@ test('a push names the sender but not the text, and opens the thread in its comm
 
 test('a tab in the background shows a system notification, even for the open thread', async ({
   community,
+  ana,
+  ben,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
-  const ben = await community.addMember('Ben');
   const page = await open(ana, threadPath(community, ben));
   await untilConnected(page);
   await untilInstalled(page);
@@ -64,9 +64,9 @@ test('a tab in the background shows a system notification, even for the open thr
 
 test('an alert stays over any screen until it is opened', async ({
   community,
+  ana,
   open,
 }) => {
-  const ana = await community.addMember('Ana');
   const page = await open(ana, threadPath(community, community.referent));
   await untilConnected(page);
 
@@ -102,9 +102,9 @@ test.describe('with mail', () => {
   test('an unread message is mailed once, without its text, and the link turns that off', async ({
     server,
     community,
+    ana,
     open,
   }) => {
-    const ana = await community.addMember('Ana');
     const toggle = async () =>
       (await ana.call('listCommunities')).items[0]?.membership.notifyMessages;
     await say(community, community.referent, ana, 'Private words');

@@ -65,10 +65,12 @@ async function readEverything(page: Page, building: Building) {
 
 test('signing out leaves nothing on the device, and no address ever held a secret', async ({
   server,
+  secrets,
   open,
 }) => {
   const building = await furnishBuilding(server, { withPhotos: true });
-  const { author } = building.people;
+  const { author, hidden } = building.people;
+  secrets.follow(building.home.id, { author, hidden });
   const page = await open(author);
   const addresses: string[] = [];
   page.context().on('request', request => addresses.push(request.url()));
@@ -104,10 +106,12 @@ test('signing out leaves nothing on the device, and no address ever held a secre
 
 test('removal takes the building off the device, and leaves the threads', async ({
   server,
+  secrets,
   open,
 }) => {
   const building = await furnishBuilding(server);
-  const { author, referent } = building.people;
+  const { author, hidden, referent } = building.people;
+  secrets.follow(building.home.id, { author, hidden });
   const page = await open(author);
   await readEverything(page, building);
 

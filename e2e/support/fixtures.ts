@@ -4,6 +4,7 @@ import {
   test as base,
   expect,
   type Page,
+  selectors,
 } from '@playwright/test';
 import { resolve } from 'node:path';
 
@@ -14,8 +15,13 @@ import {
   type TestServer,
   type TestServerOptions,
 } from '../../server/src/testing';
+import { watchForFaults } from './guards';
 import { holdIdleWork } from './idle';
+import { scrollerEngine, unplugPointer } from './keyboard/actions';
 import { Network } from './network';
+import { personalTitles } from './secrets/device';
+import { plantSecrets } from './secrets/plant';
+import { SecretWatch } from './secrets/watch';
 
 /** Opens the app on a new phone-sized device, signed in as `person` or not at all. */
 type OpenDevice = (
@@ -26,11 +32,24 @@ type OpenDevice = (
 
 interface Fixtures {
   serverOptions: TestServerOptions;
+  /** False puts the planted secrets next door rather than in `community`. */
+  plantAtHome: boolean;
   server: TestServer;
   community: TestCommunity;
+  /** Two of its members. */
+  ana: TestPerson;
+  ben: TestPerson;
+  secrets: SecretWatch;
+  /** What went wrong on any device. A journey that ends with some fails. */
+  faults: string[];
   /** Where `open` finds the app. */
   origin: string;
   open: OpenDevice;
+}
+
+export interface Mode {
+  /** No pointer, on the smallest screen. */
+  byKeyboard: boolean;
 }
 
 function signedInAs(person: TestPerson, origin: string) {
@@ -39,29 +58,23 @@ function signedInAs(person: TestPerson, origin: string) {
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
-/** No journey may crash, break the content security policy or call another host. */
-function watchForFaults(
-  context: BrowserContext,
-  origin: string,
-  faults: string[],
-): void {
-  context.on('weberror', error => faults.push(String(error.error().stack)));
-  context.on('console', message => {
-    const text = message.text();
-    if (/Content Security Policy/i.test(text)) faults.push(text);
-  });
-  context.on('request', request => {
-    const url = new URL(request.url());
-    const isForeign = url.protocol.startsWith('http') && url.origin !== origin;
-    // A link that the person opens is theirs to follow.
-    if (isForeign && !request.isNavigationRequest()) {
-      faults.push(`The app called ${url}`);
-    }
-  });
+/** A journey that asks for a tall screen, to see a whole list, needs it taller for large text. */
+function smallScreen({ viewport }: BrowserContextOptions) {
+  const isTall = viewport && viewport.height > 1000;
+  return { width: 320, height: isTall ? viewport.height * 3 : 568 };
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, Mode & { engines: void }>({
+  byKeyboard: [false, { option: true, scope: 'worker' }],
   serverOptions: [{}, { option: true }],
+  plantAtHome: [true, { option: true }],
+
+  engines: [
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, use) =>
+      use(await selectors.register('scroller', scrollerEngine)),
+    { scope: 'worker', auto: true },
+  ],
 
   async server({ serverOptions }, use) {
     const webDir = resolve('dist/web');
@@ -70,15 +83,40 @@ export const test = base.extend<Fixtures>({
     await server.close();
   },
 
-  async community({ server }, use) {
-    await use(await server.createCommunity());
+  community: async ({ server }, use) => use(await server.createCommunity()),
+  ana: async ({ community }, use) => use(await community.addMember('Ana')),
+  ben: async ({ community }, use) => use(await community.addMember('Ben')),
+
+  async secrets({ server, community, plantAtHome }, use) {
+    const home = plantAtHome
+      ? community
+      : await server.createCommunity({ name: 'Next door' });
+    const { hidden, socket } = await plantSecrets(home);
+    const watch = new SecretWatch(server);
+    watch.follow(home.id, { hidden });
+    await use(watch);
+    watch.stop();
+    for (const frame of socket.frames) watch.hearFrame(frame, hidden.token);
+    expect(await watch.leaks(), 'leaks').toEqual([]);
+  },
+
+  // eslint-disable-next-line no-empty-pattern
+  async faults({}, use) {
+    const faults: string[] = [];
+    await use(faults);
+    expect(faults).toEqual([]);
   },
 
   origin: ({ server }, use) => use(server.url),
 
-  async open({ browser, origin }, use) {
+  async open(
+    { browser, origin, serverOptions, secrets, faults, byKeyboard },
+    use,
+  ) {
+    const hosts = [origin, serverOptions.env?.EXPO_PUBLIC_SENTRY_DSN].flatMap(
+      url => (url ? new URL(url).host : []),
+    );
     const contexts: BrowserContext[] = [];
-    const faults: string[] = [];
     await use(async (person, path = '/', options = {}) => {
       const context = await browser.newContext({
         baseURL: origin,
@@ -88,20 +126,43 @@ export const test = base.extend<Fixtures>({
         permissions: ['notifications', 'clipboard-read', 'clipboard-write'],
         storageState: person ? signedInAs(person, origin) : undefined,
         ...options,
+        ...(byKeyboard && {
+          viewport: smallScreen(options),
+          reducedMotion: 'reduce',
+        }),
       });
       contexts.push(context);
-      watchForFaults(context, origin, faults);
-      await new Network(context).attach();
+      watchForFaults(context, hosts, faults);
+      if (byKeyboard) await unplugPointer(context, faults);
+      await new Network(context).attach({
+        onSocket(url) {
+          if (!hosts.includes(new URL(url).host))
+            faults.push(`The app called ${url}`);
+        },
+        onFrame: (frame, token) => secrets.hearFrame(frame, token),
+      });
       const page = await context.newPage();
       await holdIdleWork(context);
       await page.goto(path);
+      if (byKeyboard)
+        await expect(page.locator('html')).toHaveCSS('font-size', '32px');
       return page;
     });
-    // A call that a journey's route is still holding must not fail it.
-    for (const page of contexts.flatMap(context => context.pages())) {
-      await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+    try {
+      for (const page of contexts.flatMap(context => context.pages())) {
+        // A call that a journey's route is still holding must not fail it.
+        await page.unrouteAll({ behavior: 'ignoreErrors' });
+        if (!page.url().startsWith(origin)) continue;
+        // Wiping a device takes a moment.
+        await expect.poll(() => secrets.leaksOn(page)).toEqual([]);
+        expect(await personalTitles(page), 'titles in history').toEqual([]);
+      }
+    } finally {
+      await Promise.all(contexts.map(context => context.close()));
     }
-    await Promise.all(contexts.map(context => context.close()));
-    expect(faults).toEqual([]);
   },
 });
+
+/** For a journey that needs `community` to start with its referent and nothing else. */
+export const testFromScratch = test.extend({ plantAtHome: false });

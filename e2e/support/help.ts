@@ -19,7 +19,7 @@ export function replies(page: Page): Locator {
   return page.getByRole('article');
 }
 
-/** A list recycles its rows, so the page's order is not the screen's. */
+/** In the order that the eye meets them. */
 export async function expectInOrder(
   rows: Locator,
   texts: string[],

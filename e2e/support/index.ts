@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
 
 export * from '../../server/src/testing';
-export { test } from './fixtures';
+export { test, testFromScratch } from './fixtures';
 export { networkOf } from './network';

@@ -96,7 +96,7 @@ export async function attachPhoto(page: Page, buffer: Buffer): Promise<void> {
   ).toBeVisible();
 }
 
-/** The first line of each, from the top of the screen down. Lists recycle their rows, so the page's own order says nothing. */
+/** The first line of each, from the top of the screen down. */
 export function topDown(rows: Locator): Promise<string[]> {
   return rows.evaluateAll(elements =>
     elements
@@ -124,10 +124,31 @@ export async function scrollTo(
   step: number,
 ): Promise<void> {
   await page.mouse.move(190, 400);
-  await expect(async () => {
+  async function turn(): Promise<boolean> {
     await page.mouse.wheel(0, step);
-    await expect(target).toBeInViewport({ timeout: 150 });
-  }).toPass({ intervals: [0], timeout: 60_000 });
+    // By frames, not by the clock: a busy machine must not scroll past it.
+    await page.evaluate(async () => {
+      for (let frame = 0; frame < 4; frame++)
+        await new Promise(requestAnimationFrame);
+    });
+    return target.evaluateAll(
+      ([element]) =>
+        element !== undefined &&
+        new Promise<boolean>(resolve =>
+          new IntersectionObserver(([{ isIntersecting }], observer) => {
+            observer.disconnect();
+            resolve(isIntersecting);
+          }).observe(element),
+        ),
+    );
+  }
+  await expect
+    .poll(turn, {
+      message: `scrolling to ${target}`,
+      intervals: [0],
+      timeout: 90_000,
+    })
+    .toBe(true);
 }
 
 /** Sends the tab to the background, or brings it back. */

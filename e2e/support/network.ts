@@ -3,6 +3,12 @@ import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
 type Direction = 'toServer' | 'toApp';
 type Frame = { type: string };
 
+interface Listener {
+  onSocket(url: string): void;
+  /** Each frame from the server, with the token that its socket said hello with. */
+  onFrame(frame: Frame, token: string | null): void;
+}
+
 /** One device's connection. Its sockets pass through here. */
 export class Network {
   /** Every frame that the app has sent or been sent, lost ones too. */
@@ -13,14 +19,19 @@ export class Network {
 
   constructor(private readonly context: BrowserContext) {}
 
-  async attach(): Promise<void> {
+  async attach({ onSocket, onFrame }: Listener): Promise<void> {
     networks.set(this.context, this);
     await this.context.routeWebSocket(/./, app => {
+      onSocket(app.url());
       if (this.refusesSockets) return app.close();
       const server = app.connectToServer();
       this.sockets.add(app).add(server);
-      app.onMessage(text => this.pass(text, 'toServer', server));
-      server.onMessage(text => this.pass(text, 'toApp', app));
+      let token: string | null = null;
+      app.onMessage(text => {
+        const frame = this.pass(text, 'toServer', server);
+        if ('token' in frame) token = String(frame.token);
+      });
+      server.onMessage(text => onFrame(this.pass(text, 'toApp', app), token));
     });
   }
 
@@ -59,6 +70,7 @@ export class Network {
     const frame: Frame = JSON.parse(String(text));
     this.frames[way].push(frame);
     if (!this.isLost(frame, way)) to.send(text);
+    return frame;
   }
 }
 

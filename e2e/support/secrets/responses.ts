@@ -1,0 +1,76 @@
+import { apiPrefix, type RouteName, routes } from '@doorstep/contract';
+import type { Page } from '@playwright/test';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import type { IncomingMessage, ServerResponse } from 'node:http';
+
+export interface Call {
+  route: RouteName;
+  token: string | null;
+  /** The response's headers and body. */
+  answer: Promise<string>;
+}
+
+const patterns = Object.entries(routes)
+  .map(([name, { method, path }]) => ({
+    name: name as RouteName,
+    line: new RegExp(
+      `^${method} ${apiPrefix}${path.replace(/:\w+/g, '[^/?]+')}(\\?|$)`,
+    ),
+    params: path.split(':').length,
+  }))
+  .sort((a, b) => a.params - b.params);
+
+function routeOf(method?: string, address?: string): RouteName | undefined {
+  return patterns.find(({ line }) => line.test(`${method} ${address}`))?.name;
+}
+
+const tokenIn = (authorization?: string) =>
+  authorization?.split(' ')[1] ?? null;
+
+function copyOf(response: ServerResponse): Promise<string> {
+  const chunks: Buffer[] = [];
+  for (const method of ['write', 'end'] as const) {
+    const send = response[method].bind(response) as (
+      ...all: unknown[]
+    ) => never;
+    response[method] = (chunk?: unknown, ...rest: unknown[]) => {
+      if (typeof chunk === 'string' || chunk instanceof Uint8Array)
+        chunks.push(Buffer.from(chunk));
+      return send(chunk, ...rest);
+    };
+  }
+  return new Promise(resolve =>
+    response.on('close', () =>
+      resolve(JSON.stringify(response.getHeaders()) + Buffer.concat(chunks)),
+    ),
+  );
+}
+
+/** Hears each API call to a server in this process, whoever makes it. Returns how to stop. */
+export function tapCalls(url: string, hear: (call: Call) => void): () => void {
+  const port = Number(new URL(url).port);
+  function onRequest(message: unknown) {
+    const { request, response } = message as {
+      request: IncomingMessage;
+      response: ServerResponse;
+    };
+    if (request.socket.localPort !== port) return;
+    const route = routeOf(request.method, request.url);
+    if (!route) return;
+    const token = tokenIn(request.headers.authorization);
+    hear({ route, token, answer: copyOf(response) });
+  }
+  subscribe('http.server.request.start', onRequest);
+  return () => unsubscribe('http.server.request.start', onRequest);
+}
+
+/** For a server in another process. An answer that the page leaves behind at once goes unheard. */
+export function tapPage(page: Page, hear: (call: Call) => void): void {
+  page.on('response', response => {
+    const request = response.request();
+    const route = routeOf(request.method(), new URL(request.url()).pathname);
+    if (!route) return;
+    const token = tokenIn(request.headers().authorization);
+    hear({ route, token, answer: response.text().catch(() => '') });
+  });
+}
