@@ -18,8 +18,9 @@ const DESCRIBES = /describe\w*\(\s*db\b/;
 const GUARD_CALL = /^await (access(?!CodeMask)[A-Z]|refuseIf)/;
 const STANDING = /^'(\w+\.)?(status' '=' 'active'|hidden' '=' 0|directoryVis)/;
 
-/** `a || b` is two checks. */
+/** `a || b` is two checks, but `!a || !b` is one: nothing was found. */
 function partsOf(test: ts.Expression): ts.Expression[] {
+  if (/^!\w+( \|\| !\w+)*$/.test(test.getText())) return [test];
   return ts.isBinaryExpression(test) && test.operatorToken.getText() === '||'
     ? [...partsOf(test.left), ...partsOf(test.right)]
     : [test];

@@ -74,14 +74,14 @@ const sightings = readFileSync(traceFile, 'utf8')
   .split('\n')
   .map(line => JSON.parse(line) as Sighting);
 
-/** Of the test files where a check acted, its module's and the security ones, soonest first. */
+/** The test files where a check acted: its module's and the security ones first, soonest first. */
 function witnessesOf(check: string): string[] {
   const [, module = 'platform'] = /modules\/(\w+)/.exec(check) ?? [];
   const isNear = (file: string): boolean =>
     file.includes(`/${module}/`) || basename(dirname(file)) === 'security';
   return sightings
-    .filter(([name, file]) => name === check && isNear(file))
-    .sort((a, b) => a[2] - b[2])
+    .filter(([name]) => name === check)
+    .sort((a, b) => +isNear(b[1]) - +isNear(a[1]) || a[2] - b[2])
     .map(([, file]) => file);
 }
 

@@ -27,7 +27,7 @@ export async function findAlertAccess(
     .$if(db.isTransaction, query => query.forNoKeyUpdate())
     .executeTakeFirst();
   const access = alert && (await findAccess(db, userId, alert.communityId));
-  if (!alert || !access) return null;
+  if (!access) return null;
   const { isReferent } = access;
   return isReferent || alert.audience === 'all' || alert.authorId === userId
     ? { alert, isReferent }

@@ -185,6 +185,12 @@ describe('a valid code', () => {
       expect((await manager.call('listCommunities')).items).toHaveLength(200),
     );
     expect(queries).toHaveLength(1);
+
+    const [{ community }] = (await manager.call('listCommunities')).items;
+    await manager.call('removeMember', {
+      params: { communityId: community.id, userId: manager.id },
+    });
+    expect((await manager.send('redeemInvite', joining(code))).ok).toBe(true);
   });
 });
 

@@ -50,8 +50,8 @@ export async function findRequestAccess(
   const access = seen && (await findAccess(db, userId, seen.communityId));
   if (!access) return null;
   // The membership is locked before the request, as it is when someone leaves.
-  const request = db.isTransaction ? await findRequest(db, requestId) : seen;
-  return request ? { request, isReferent: access.isReferent } : null;
+  const locked = db.isTransaction && (await findRequest(db, requestId));
+  return { request: locked || seen, isReferent: access.isReferent };
 }
 
 export async function findReplyAccess(
@@ -62,8 +62,8 @@ export async function findReplyAccess(
   const seen = await findReply(db, replyId);
   const access = seen && (await findRequestAccess(db, userId, seen.requestId));
   if (!access) return null;
-  const reply = db.isTransaction ? await findReply(db, replyId) : seen;
-  return reply ? { ...access, reply } : null;
+  const locked = db.isTransaction && (await findReply(db, replyId));
+  return { ...access, reply: locked || seen };
 }
 
 /** Members are told that a request was deleted. To anyone else it never existed. */

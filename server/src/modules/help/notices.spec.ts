@@ -246,6 +246,19 @@ describe('mail', () => {
     expect(subjects(french)).toEqual(['Une demande d’aide – Les Tilleuls']);
   });
 
+  it('spares someone removed, and holds nothing against them once they are back', async () => {
+    const params = { ...home.params, userId: ben.id };
+    await home.referent.call('removeMember', { params });
+    await ask(ana, home, 'Drill');
+    await pass(HOUR);
+    expect(subjects(ben)).toEqual([]);
+
+    await home.referent.call('readmitMember', { params });
+    await ask(ana, home, 'Saw');
+    await pass(HOUR);
+    expect(subjects(ben)).toHaveLength(1);
+  });
+
   it('sends the author, once, the replies still unread after 10 minutes', async () => {
     const [request, read, muted] = [
       await ask(ana, home, 'Drill'),

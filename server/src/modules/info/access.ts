@@ -12,7 +12,6 @@ export async function canReadEntry(
     .selectFrom('infoEntries')
     .select('communityId')
     .where('id', '=', id)
-    .where('deleted', '=', 0)
     .executeTakeFirst();
   return !!entry && !!(await findAccess(db, readerId, entry.communityId));
 }

@@ -72,7 +72,8 @@ describe('opening a conversation', () => {
     await ana.call('block', { params: { userId: ben.id } });
     await ana.call('unblock', { params: { userId: ben.id } });
     expect((await ben.call('listConversations')).items).toEqual([]);
-    expect((await ben.refusal('getConversation', { params })).status).toBe(404);
+    for (const name of ['getConversation', 'listMessages'] as const)
+      expect((await ben.refusal(name, { params })).status).toBe(404);
     const refused = await new TestChat(ben, socket, id).refusal('hi');
     expect(socket.frames).toEqual([{ type: 'ready' }, refused]);
   });

@@ -27,7 +27,6 @@ export const passedUp: Filter = eb =>
             .selectFrom('memberships')
             .select('userId')
             .whereRef('memberships.communityId', '=', 'reports.communityId')
-            .where('status', '=', 'active')
             .where('role', '=', 'referent')
             .whereRef('userId', '!=', 'reports.authorId'),
         ),

@@ -148,6 +148,24 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
     expect(codes).toEqual([...Array(5).fill('unknown'), 'locked']);
   });
 
+  test('a server that could not pass on an event makes the apps of the others catch up', async () => {
+    const { here, there } = await pair();
+    const query = pg.Pool.prototype.query;
+    let isLost = false;
+    // Only the relay queries a pool itself.
+    const spy = vi.spyOn(pg.Pool.prototype, 'query');
+    onTestFinished(() => spy.mockRestore());
+    spy.mockImplementation(function (this: pg.Pool, notify) {
+      const batch = atob(notify.values[0][0].split(' ')[2]);
+      if (isLost || !batch.includes('Unheard')) return query.call(this, notify);
+      isLost = true;
+      return Promise.reject(new Error('Connection terminated'));
+    });
+    await here.say('Unheard');
+    expect(await there.socket.closed).toBe(1012);
+    expect((await there.history()).at(-1)?.text).toBe('Unheard');
+  });
+
   test('a server that loses its listening connection trusts no cache, then makes its apps catch up', async () => {
     const { ana, bob, here, there } = await pair();
     await sql`select pg_terminate_backend(pid) from pg_stat_activity

@@ -100,6 +100,13 @@ describe('the API', () => {
     expect(await response.json()).toHaveProperty('code');
   });
 
+  test('a NUL in an id never reaches the database, as PostgreSQL fails on it', async () => {
+    await person.call('getMe');
+    expect(
+      await server.queriesOf(() => person.fetch('/api/v1/communities/a%00b')),
+    ).toEqual([]);
+  });
+
   test.each([
     [undefined, 'en'],
     ['fr-CA', 'fr'],

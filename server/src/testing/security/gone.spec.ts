@@ -2,7 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { type RouteName, routes } from '@doorstep/contract';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { makePdf, startTestServer, type TestServer } from '..';
+import { makePdf, startTestServer, TestChat, type TestServer } from '..';
+import { appointReferent } from '../../modules/communities';
 import { fileIdOf } from '../../modules/files';
 import {
   type Building,
@@ -52,9 +53,13 @@ describe('a file that is not there is a 404', () => {
     const { member } = building.people;
     const pdf = await member.upload(makePdf());
     expect((await member.fetch(`${pdf.url}?size=thumbnail`)).status).toBe(404);
+    // Only a real loss is the host's to hear of.
+    const warning = 'A file is missing';
+    expect(server.logs.join('')).not.toContain(warning);
     const lost = await uploadPhoto(member);
     await server.ctx.store.remove(fileIdOf(lost));
     expect((await member.fetch(lost)).status).toBe(404);
+    expect(server.logs.join('')).toContain(warning);
   });
 
   it('the photo of a report that has none', async () => {
@@ -173,4 +178,21 @@ it('a call that was let in just as its account was deleted does nothing', async 
   const body = { code: building.code, displayName: 'Back again' };
   for (const name of ['updateMe', 'previewInvite', 'redeemInvite'] as const)
     expect((await late.refusal(name, { body })).status).toBe(401);
+});
+
+it('the host cannot appoint an account that has just been deleted', async () => {
+  const gone = await server.createPerson();
+  await gone.call('deleteMe');
+  await expect(
+    appointReferent(server.ctx, { ...building.params, userId: gone.id }),
+  ).rejects.toThrow('unauthenticated');
+});
+
+it('a deleted message cannot be reported', async () => {
+  const { author, member } = building.people;
+  const chat = await TestChat.open(building.home.id, author, member);
+  const { id } = await chat.say('Regret');
+  await author.call('deleteMessage', { params: { messageId: id } });
+  const body = withId({ targetType: 'message', targetId: id, reason: 'Rude' });
+  expect((await member.refusal('createReport', { body })).status).toBe(404);
 });

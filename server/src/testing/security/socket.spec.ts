@@ -75,6 +75,12 @@ it("sends no photo but one's own, and quotes nothing that the sender cannot read
   expect((await chat.say({ text: 'What was it?', about })).about).toBeNull();
 });
 
+it("quotes no third person's post, though both can read it", async () => {
+  const about = { type: 'feed' as const, id: building.news.id };
+  const message = await (await chatOf('author')).say({ text: 'Look', about });
+  expect(message.about).toBeNull();
+});
+
 it('quotes nothing that the recipient cannot read', async () => {
   const about = {
     type: 'alert' as const,
