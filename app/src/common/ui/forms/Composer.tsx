@@ -24,7 +24,7 @@ import { AttachedPhoto } from '../photos/AttachedPhoto';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import { CharacterCount } from './CharacterCount';
 import { FieldError } from './FieldError';
-import { bareInput, sendOnEnter, useGrowth } from './textInput';
+import { bareInput, leavesFocus, sendOnEnter, useGrowth } from './textInput';
 
 interface Props {
   label: string;
@@ -137,13 +137,15 @@ export function Composer({
           ]}
           {...sendOnEnter(() => void send())}
         />
-        <IconButton
-          icon="send"
-          label={sendLabel ?? t('send')}
-          color={sendable ? 'accent' : 'muted'}
-          disabled={!sendable}
-          onPress={() => void send()}
-        />
+        <View {...leavesFocus}>
+          <IconButton
+            icon="send"
+            label={sendLabel ?? t('send')}
+            color={sendable ? 'accent' : 'muted'}
+            disabled={!sendable}
+            onPress={() => void send()}
+          />
+        </View>
       </View>
     </View>
   );

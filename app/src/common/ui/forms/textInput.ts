@@ -16,3 +16,6 @@ export function sendOnEnter(_send: () => void): TextInputProps {
 
 /** The field's frame shows the focus instead. */
 export const bareInput: TextStyle = { paddingHorizontal: 0 };
+
+/** A phone's buttons never take the focus from a field. */
+export const leavesFocus: object = {};

@@ -52,3 +52,8 @@ export const bareInput: TextStyle = {
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
+
+/** Around a button, so that pressing it leaves the focus, and so the keyboard, with the field. */
+export const leavesFocus: object = {
+  onMouseDown: (event: Event) => event.preventDefault(),
+};

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { startTransition, useEffect } from 'react';
 
 /** Names the screen for the browser's tab and history. */
 export function usePageTitle(title: string): void {
   const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // It renders the navigator again, which need not hold up the screen's first frame.
+  useEffect(
+    () => startTransition(() => navigation.setOptions({ title })),
+    [navigation, title],
+  );
 }

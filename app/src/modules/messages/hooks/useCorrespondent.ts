@@ -1,12 +1,12 @@
-import type { Person } from '@doorstep/contract';
+import type { Conversation, Person } from '@doorstep/contract';
 import { useTranslation } from 'react-i18next';
 import { useNeighbour } from '~/modules/directory';
-import type { Peer, ThreadView } from '../service';
+import type { Peer } from '../service';
 
 /** The other person, from whatever is known of them before a conversation exists. */
 export function useCorrespondent(
   { communityId, userId }: Peer,
-  { conversation, pending }: ThreadView,
+  conversation: Conversation | null,
   givenName?: string,
 ): Person {
   const { t } = useTranslation('messages');
@@ -14,11 +14,7 @@ export function useCorrespondent(
   return (
     conversation?.other ?? {
       id: userId,
-      displayName:
-        listed?.displayName ??
-        pending[0]?.payload.recipientName ??
-        givenName ??
-        t('thread.unnamed'),
+      displayName: listed?.displayName ?? givenName ?? t('thread.unnamed'),
       photoUrl: listed?.photoUrl ?? null,
       deleted: false,
     }

@@ -1,5 +1,5 @@
 import { citableTypes } from '@doorstep/contract';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { createContext, memo, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenParams, ScreenProps } from '~/common/routes';
 import {
@@ -21,6 +21,7 @@ import { useCorrespondent } from '../hooks/useCorrespondent';
 import { useMessaging } from '../hooks/useMessaging';
 import { useReadOnlyReason } from '../hooks/useReadOnlyReason';
 import { useThreadMenu } from '../hooks/useThreadMenu';
+import type { Peer, ThreadView } from '../service';
 import type { Citation } from '../utils/entries';
 
 function citationIn({
@@ -32,19 +33,53 @@ function citationIn({
   return type && aboutId ? { type, id: aboutId, excerpt: aboutText } : null;
 }
 
+const ThreadContext = createContext<ThreadView | null>(null);
+
 export function ThreadScreen({
-  route: { params },
+  route,
   navigation,
 }: ScreenProps<'Thread'>): ReactElement {
-  const { t } = useTranslation(['messages', 'common']);
-  const { communityId, userId } = params;
+  const { communityId, userId } = route.params;
   const peer = useMemo(() => ({ communityId, userId }), [communityId, userId]);
   const messaging = useMessaging();
   const thread = useWatched(
     useMemo(() => messaging.watchThread(peer), [messaging, peer]),
   );
-  const { conversation } = thread;
-  const other = useCorrespondent(peer, thread, params.name);
+  const { conversation, pending } = thread;
+  return (
+    <ThreadContext value={thread}>
+      <ThreadFrame
+        route={route}
+        navigation={navigation}
+        peer={peer}
+        conversation={conversation}
+        unsentTo={conversation ? undefined : pending[0]?.payload.recipientName}
+        refusedDeletion={thread.refusedDeletions[0]}
+      />
+    </ThreadContext>
+  );
+}
+
+interface FrameProps extends ScreenProps<'Thread'> {
+  peer: Peer;
+  conversation: ThreadView['conversation'];
+  /** The name on a first message that has not left the device. */
+  unsentTo: string | undefined;
+  refusedDeletion: ThreadView['refusedDeletions'][number] | undefined;
+}
+
+/** The title bar and the composer. The messages pass by them through the context, so they are not rendered for each. */
+const ThreadFrame = memo(function ThreadFrame({
+  route: { params },
+  navigation,
+  peer,
+  conversation,
+  unsentTo,
+  refusedDeletion,
+}: FrameProps): ReactElement {
+  const { t } = useTranslation(['messages', 'common']);
+  const { communityId, userId } = params;
+  const other = useCorrespondent(peer, conversation, unsentTo ?? params.name);
   const name = usePersonName()(other);
   const isInActiveCommunity = useSession().active?.community.id === communityId;
   const timeline = useRef<TimelineHandle>(null);
@@ -117,19 +152,25 @@ export function ThreadScreen({
         )
       }
       footer={footer}>
-      <ThreadHistory
-        ref={timeline}
-        peer={peer}
-        thread={thread}
-        otherName={name}
-        isInActiveCommunity={isInActiveCommunity}
-      />
-      {thread.refusedDeletions.slice(0, 1).map(item => (
-        <Stack key={item.clientId} padded gap="xs">
+      <ThreadContext.Consumer>
+        {thread =>
+          thread && (
+            <ThreadHistory
+              ref={timeline}
+              peer={peer}
+              thread={thread}
+              otherName={name}
+              isInActiveCommunity={isInActiveCommunity}
+            />
+          )
+        }
+      </ThreadContext.Consumer>
+      {refusedDeletion && (
+        <Stack key={refusedDeletion.clientId} padded gap="xs">
           <Text variant="smallStrong">{t('message.notDeleted')}</Text>
-          <OutboxNotice item={item} />
+          <OutboxNotice item={refusedDeletion} />
         </Stack>
-      ))}
+      )}
     </Screen>
   );
-}
+});
