@@ -142,6 +142,10 @@ export function Timeline({
         keyboardShouldPersistTaps="handled"
         {...opening}
         {...handlers}
+        // Each report costs a browser a measuring, and it gives none unless asked from the start.
+        onContentSizeChange={
+          isFollowing || !isLaidOut ? handlers.onContentSizeChange : undefined
+        }
         // Opened at its end, the list lays out the last row alone. A second pass fills the same frame.
         extraData={isLaidOut}
         onCommitLayoutEffect={() => {
