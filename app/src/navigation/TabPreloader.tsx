@@ -4,13 +4,15 @@ import { useEffect } from 'react';
 
 /** Leaves the screen that has just opened time to settle. */
 const pauseMs = 200;
+/** After a tap, a browser may grant no idle moment until it next draws. */
+const patienceMs = 1000;
 
 function whenIdle(run: () => void): () => void {
   let idle: number | undefined;
   const timer = setTimeout(() => {
     // Safari has no idle callbacks.
     if (typeof requestIdleCallback === 'undefined') run();
-    else idle = requestIdleCallback(run);
+    else idle = requestIdleCallback(run, { timeout: patienceMs });
   }, pauseMs);
   return () => {
     clearTimeout(timer);
