@@ -92,6 +92,20 @@ test.each(['frame', 'refresh'])(
   },
 );
 
+test('a reconnect asks for what is urgent first, and for each query once', async () => {
+  const { world, show } = await start();
+  const asked: string[] = [];
+  for (const name of ['feed', 'alerts']) {
+    const meta = { isUrgent: name === 'alerts' };
+    show({ queryKey: [name], queryFn: async () => asked.push(name), meta });
+  }
+  await pass(1000);
+  asked.length = 0;
+  world.socket.drop();
+  await pass(5000);
+  expect(asked).toEqual(['alerts', 'feed']);
+});
+
 test('a frame does not make an outdated list current', async () => {
   const { queryClient, world, show } = await start();
   queryClient.setQueryData(['list'], 'before the outage');

@@ -93,9 +93,13 @@ export function refetchOutdated(client: QueryClient): Promise<void> {
   );
 }
 
-/** After events may have been missed. */
+/** After events may have been missed. Queries whose `meta` has `isUrgent` are asked for first. */
 export function catchUpQueries(client: QueryClient): Promise<void> {
   markOutdated(client, []);
+  void client.refetchQueries(
+    { type: 'active', predicate: ({ meta }) => meta?.isUrgent === true },
+    { cancelRefetch: false },
+  );
   return refetchOutdated(client);
 }
 

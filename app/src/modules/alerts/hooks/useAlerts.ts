@@ -14,6 +14,7 @@ export function useAlerts(
   const { api } = useServices();
   return useInfiniteQuery({
     ...byCursor,
+    meta: { isUrgent: status === 'unresolved' },
     queryKey: alertKeys.list(communityId, status),
     queryFn: ({ pageParam, signal }) =>
       api.call('listAlerts', {
