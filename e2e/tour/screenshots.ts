@@ -24,7 +24,7 @@ const looksByLocale = {
 // LOOKS=390-light,390-dark takes only those.
 const wanted = process.env.LOOKS?.split(',');
 
-test.use({ serverOptions: { mail: true } });
+test.use({ serverOptions: { mail: true }, plantAtHome: false });
 
 for (const [locale, everyLook] of Object.entries(looksByLocale)) {
   const looks = everyLook.filter(([look]) => wanted?.includes(look) ?? true);
