@@ -69,6 +69,9 @@ const sizes = new ResizeObserver(changes => {
     sizeListeners.get(target)?.({ nativeEvent: { layout } });
 });
 
+// In a plain block, a row that is a button would be only as wide as its text.
+const asView: CSSProperties = { display: 'flex', flexDirection: 'column' };
+
 /** A recycled row keeps its place in the page, whose order Tab and screen readers follow. This moves it. */
 export function Cell({
   index,
@@ -91,7 +94,7 @@ export function Cell({
     return () => sizes.unobserve(cell);
   }, [ref]);
   return (
-    <div ref={ref} style={style} data-row>
+    <div ref={ref} style={{ ...asView, ...style }} data-row>
       {children}
     </div>
   );
