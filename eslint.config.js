@@ -7,7 +7,8 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/*.spec.{ts,tsx}'];
 // The props and options whose value a person reads or hears.
-const wordedNames = '^(.*[lL]abel|(sub)?title|message|hint|placeholder|text|detail|error|accessibilityHint)$';
+const wordedNames =
+  '^(.*[lL]abel|(sub)?title|message|hint|placeholder|text|detail|error|accessibilityHint)$';
 const wordedValue = `:matches(Property[key.name=/${wordedNames}/] > .value, CallExpression[callee.name='toast'] > :first-child)`;
 const browserOnly = [
   'window',
@@ -63,8 +64,15 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       'i18next/no-literal-string': [
         'error',
-        { mode: 'jsx-only', 'jsx-attributes': { include: [wordedNames] } }],
-'no-restricted-syntax': ['error', { selector: `Literal[value=/^[A-Z][a-z]/]${wordedValue}`, message: 'Put this text in app/locales.' }],
+        { mode: 'jsx-only', 'jsx-attributes': { include: [wordedNames] } },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=/^[A-Z][a-z]/]${wordedValue}`,
+          message: 'Put this text in app/locales.',
+        },
+      ],
     },
   },
   {
@@ -74,8 +82,8 @@ export default defineConfig(
   },
   {
     files: [...tests, 'e2e/**', '**/testing/**'],
- rules: {
- 'no-restricted-syntax': 'off',
+    rules: {
+      'no-restricted-syntax': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },

@@ -53,10 +53,12 @@ describe.each([...new Set(files.map(file => inLanguage(file, 'en')))])(
 );
 
 const frenchFaults = {
-  'needs a no-break space': /[^\u00a0\d][;?!»%]|[^\u00a0\d]:(?!\/\/)|«[^\u00a0]/,
+  'needs a no-break space':
+    /[^\u00a0\d][;?!»%]|[^\u00a0\d]:(?!\/\/)|«[^\u00a0]/,
   'needs a curly apostrophe': /'/,
   // "de Anne" should be "d’Anne", and no rule tells "d’Hélène" from "de Hassan".
-  'may need an elision': /\b(de|que|le|la) {{(name|names|sender|community|city|title|address)}}/i,
+  'may need an elision':
+    /\b(de|que|le|la) {{(name|names|sender|community|city|title|address)}}/i,
 };
 
 function frenchFaultsIn(text: string): string[] {
@@ -83,7 +85,12 @@ test('the linter refuses text written into a component', async () => {
     "toast('Hello');",
   ];
   const filePath = join(root, 'app/src/Sample.tsx');
-  const [{ messages }] = await new ESLint({ cwd: root }).lintText(lines.join('\n'), { filePath });
-  const refused = messages.filter(({ ruleId }) => /no-(literal-string|restricted-syntax)/.test(ruleId ?? ''));
+  const [{ messages }] = await new ESLint({ cwd: root }).lintText(
+    lines.join('\n'),
+    { filePath },
+  );
+  const refused = messages.filter(({ ruleId }) =>
+    /no-(literal-string|restricted-syntax)/.test(ruleId ?? ''),
+  );
   expect(refused.map(({ line }) => line)).toEqual([1, 2, 3, 4, 5]);
 }, 60_000);
