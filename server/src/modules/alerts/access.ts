@@ -14,6 +14,14 @@ interface AlertAccess {
 // Members see alerts to all, and their own; referents see every one. The rule
 // is here three times: for one alert, for a list, and for an event.
 
+export function maySee(
+  { audience, authorId }: Pick<AlertRow, 'audience' | 'authorId'>,
+  userId: string,
+  isReferent: boolean,
+): boolean {
+  return isReferent || audience === 'all' || authorId === userId;
+}
+
 /** Given a transaction, it locks the alert. */
 export async function findAlertAccess(
   db: Db,
@@ -29,9 +37,7 @@ export async function findAlertAccess(
   const access = alert && (await findAccess(db, userId, alert.communityId));
   if (!access) return null;
   const { isReferent } = access;
-  return isReferent || alert.audience === 'all' || alert.authorId === userId
-    ? { alert, isReferent }
-    : null;
+  return maySee(alert, userId, isReferent) ? { alert, isReferent } : null;
 }
 
 export async function accessAlert(

@@ -455,6 +455,21 @@ describe('the list', () => {
     });
     expect(await seenBy(ana, { cursor: nextCursor })).toEqual([ids[2]]);
   });
+
+  it.each([1, 20])(
+    'gives each of those who ask at once the ongoing alerts that they may see, %i to a page',
+    async limit => {
+      const { ana, ben, rita, alert, seenBy } = await building();
+      const open = await ana.call('raiseAlert', alert());
+      server.clock.advance(MINUTE);
+      const own = await ana.call('raiseAlert', alert({ audience: 'referent' }));
+      const query = { status: 'unresolved', limit };
+      const both = [own.id, open.id].slice(0, limit);
+      expect(
+        await Promise.all([rita, ben, ana].map(one => seenBy(one, query))),
+      ).toEqual([both, [open.id], both]);
+    },
+  );
 });
 
 describe('the photo', () => {

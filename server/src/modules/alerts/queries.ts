@@ -3,26 +3,27 @@ import { expressionBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
 import { flag } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/database';
+import { sharedRead } from '../../platform/database/together';
 import { mapPage, readPage } from '../../platform/paging';
 import { loadPeople, loadPerson } from '../accounts';
 import { accessCommunity } from '../communities';
 import { accessCodeMask } from '../notifications';
-import { type AlertRow, seenByMember } from './access';
+import { type AlertRow, maySee, seenByMember } from './access';
 import { toAlert, toWholeAlert } from './records';
 
-export async function listAlerts(
+/** With no `memberId`, every alert. */
+async function readAlerts(
   ctx: Context,
-  userId: string,
   communityId: string,
+  memberId: string | null,
   { status, ...paging }: RouteQuery<'listAlerts'>,
 ): Promise<Page<Alert>> {
   const { db } = ctx;
-  const { isReferent } = await accessCommunity(db, userId, communityId);
   const alerts = db
     .selectFrom('alerts')
     .selectAll()
     .where('communityId', '=', communityId)
-    .$if(!isReferent, query => query.where(seenByMember(userId)))
+    .$if(memberId !== null, query => query.where(seenByMember(memberId ?? '')))
     .$if(status !== undefined, query =>
       query.where('resolved', '=', flag(status === 'resolved')),
     );
@@ -36,6 +37,29 @@ export async function listAlerts(
   );
   const mask = await accessCodeMask(ctx, db, communityId);
   return mapPage(page, row => toAlert(row, personOf(row.authorId), mask));
+}
+
+const sharePage = sharedRead<Page<Alert>>();
+
+export async function listAlerts(
+  ctx: Context,
+  userId: string,
+  communityId: string,
+  query: RouteQuery<'listAlerts'>,
+): Promise<Page<Alert>> {
+  const { isReferent } = await accessCommunity(ctx.db, userId, communityId);
+  // Every app asks for these at each reconnect, and they nearly always fit on one page.
+  if (query.status === 'unresolved') {
+    const key = JSON.stringify([communityId, query]);
+    const { items, nextCursor } = await sharePage(ctx.db, key, () =>
+      readAlerts(ctx, communityId, null, query),
+    );
+    if (nextCursor === null) {
+      const seen = items.filter(alert => maySee(alert, userId, isReferent));
+      return { items: seen, nextCursor };
+    }
+  }
+  return readAlerts(ctx, communityId, isReferent ? null : userId, query);
 }
 
 export function countActiveAlerts(
