@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -91,5 +91,9 @@ export function ScrollScreen({
 
 const useStyles = defineStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
-  footer: { backgroundColor: colors.page },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
 }));
