@@ -15,7 +15,7 @@ function watchTabs() {
   const nameOf = (element: Element) =>
     (element.ariaLabel ?? element.textContent).slice(0, 60);
   const expected = [...front.querySelectorAll(controls)].filter(isInFront);
-  const reached = new Set<Element>();
+  const reached = new Map<Element, string | undefined>();
   const faults: string[] = [];
   let hasGoneRound = false;
 
@@ -24,8 +24,10 @@ function watchTabs() {
     if (!element || element === document.body) return;
     // A sheet's frame and a screen's title take the focus, but not from Tab.
     if (element.matches('[tabindex="-1"]')) return;
-    hasGoneRound ||= reached.has(element);
-    reached.add(element);
+    // A list uses the same element again for another row.
+    const row = element.closest('[data-row]')?.textContent;
+    hasGoneRound ||= reached.has(element) && reached.get(element) === row;
+    reached.set(element, row);
     const name = nameOf(element);
     if (!isInFront(element)) faults.push(`reached behind the screen: ${name}`);
 

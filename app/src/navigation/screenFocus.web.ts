@@ -9,8 +9,10 @@ const listSettlesMs = 250;
 /** A browser leaves a control where it is if a sliver of it shows, and a list shifts as it measures the rows that Tab brought near. */
 function showWhole({ key, target }: KeyboardEvent): void {
   if (key !== 'Tab' || !(target instanceof Element)) return;
-  const show = (): void =>
+  const show = (): void => {
+    if (document.activeElement !== target) return;
     target.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  };
   show();
   const again = setTimeout(show, listSettlesMs);
   addEventListener('keydown', () => clearTimeout(again), {
