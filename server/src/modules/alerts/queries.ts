@@ -19,14 +19,14 @@ async function readAlerts(
   { status, ...paging }: RouteQuery<'listAlerts'>,
 ): Promise<Page<Alert>> {
   const { db } = ctx;
-  const alerts = db
+  let alerts = db
     .selectFrom('alerts')
     .selectAll()
     .where('communityId', '=', communityId)
-    .$if(memberId !== null, query => query.where(seenByMember(memberId ?? '')))
     .$if(status !== undefined, query =>
       query.where('resolved', '=', flag(status === 'resolved')),
     );
+  if (memberId !== null) alerts = alerts.where(seenByMember(memberId));
   const page = await readPage(alerts, paging, 'desc', {
     createdAt: 'number',
     id: 'string',
