@@ -1,3 +1,4 @@
+export * from './client-id';
 export * from './errors';
 export * from './frames';
 export * from './languages';

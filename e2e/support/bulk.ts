@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { periodOf } from '../../server/src/modules/messages/records';
 import { searchColumns } from '../../server/src/modules/communities/search';
 import { inChunks } from '../../server/src/platform/database/chunks';
 import { newId } from '../../server/src/platform/ids';
@@ -84,7 +85,12 @@ export async function seedThread(
     }
     await tx
       .updateTable('threads')
-      .set({ stamp: last, lastMessageAt: last, readUpTo: last })
+      .set({
+        stamp: last,
+        lastMessageAt: last,
+        period: periodOf(last),
+        readUpTo: last,
+      })
       .where('id', '=', id)
       .execute();
   });

@@ -144,13 +144,24 @@ test(
         '--data',
         data.dataDir,
       ]);
+      const connected = await connectAll(await server.url());
+      if (round % 2 === 1) {
+        for (let sends = 0; sends < 1500; sends++) {
+          const input = {
+            clientId: randomUUID(),
+            conversationId: 'none',
+            text: 'A rush',
+          };
+          connected[0]!.socket.send({ type: 'send', ...input });
+        }
+        await server.logs('Started send.worker.js');
+      }
       const goals = writers.map(
         ({ confirmed }) => confirmed.size + 1 + (round % 3),
       );
       const writing = Promise.all(
-        (await connectAll(await server.url())).map(
-          ({ writer, client, socket }) =>
-            writer.writeUntilKilled(client, socket),
+        connected.map(({ writer, client, socket }) =>
+          writer.writeUntilKilled(client, socket),
         ),
       );
       await Promise.race([

@@ -7,7 +7,7 @@ import { HostError, reasonOf } from '../platform/host-error';
 import { newId } from '../platform/ids';
 import type { ContextOptions } from '../platform/open';
 import { scratchFolder } from '../platform/store/scratch';
-import { favourEventLoop } from '../platform/threads';
+import { favourEventLoop } from '../platform/priority';
 import { type RunningServer, startServer } from '../server';
 import { type ListenOptions, settingsFor } from './options';
 
@@ -24,6 +24,7 @@ export async function runServer(
     ...options,
     host,
     port,
+    workersDir: import.meta.dirname,
     webDir: existsSync(webDir) ? webDir : null,
   });
   // A log on a full disk must not take the server down with it.

@@ -20,6 +20,8 @@ export interface Context {
   store: FileStore;
   /** Where people reach this server, for links in mail. No final slash. */
   publicUrl: string;
+  /** The folder of the built `*.worker.js`. Without it, their work stays on the event loop. */
+  workersDir: string | null;
 }
 
 /** State of a module's own, such as a cache, made once for each server. */

@@ -23,6 +23,7 @@ export interface ContextOptions {
   log?: Log;
   /** Used where the settings name no mail server. */
   mailTransport?: MailTransport;
+  workersDir?: string;
   onQuery?: (sql: string) => void;
 }
 
@@ -88,6 +89,7 @@ export async function openContext(
     mail: new MailQueue(db, clock, log, transport ?? null),
     store,
     publicUrl: settings.publicUrl ?? '',
+    workersDir: options.workersDir ?? null,
     modules,
   };
   if (settings.databaseUrl) {

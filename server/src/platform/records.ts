@@ -34,13 +34,16 @@ export interface RecordHandlers {
   keepsFile?: true;
 }
 
-export function recordHandlers(ctx: Context, type: RecordKind): RecordHandlers {
+export function recordHandlers(
+  ctx: Pick<Context, 'modules'>,
+  type: RecordKind,
+): RecordHandlers {
   const owner = ctx.modules.find(module => module.records?.[type]);
   return owner?.records?.[type] ?? {};
 }
 
 export async function describeRecord(
-  ctx: Context,
+  ctx: Pick<Context, 'modules'>,
   db: Db,
   readerId: string,
   { type, id }: RecordRef,

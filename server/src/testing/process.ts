@@ -10,9 +10,8 @@ import type { Environment } from '../platform/settings';
 import { Arrivals } from './arrivals';
 import { createTestDatabase } from './database';
 
-const COMMAND = fileURLToPath(
-  new URL('../../../dist/doorstep.js', import.meta.url),
-);
+export const BUILD = fileURLToPath(new URL('../../../dist', import.meta.url));
+const COMMAND = join(BUILD, 'doorstep.js');
 
 const COVERAGE_FOLDER =
   process.env.COVERAGE &&
@@ -29,6 +28,7 @@ export class Process {
   readonly ended: Promise<Outcome>;
   readonly #child: ChildProcess;
   readonly #printed = new Arrivals<string>();
+  readonly #logged = new Arrivals<string>();
 
   /** `through` is a command that sets a limit or a place, and then becomes it. */
   constructor(args: string[], env: Environment, through: string[] = []) {
@@ -38,7 +38,7 @@ export class Process {
     });
     const output = { stdout: '', stderr: '' };
     child.stdout.on('data', text => this.#printed.add((output.stdout += text)));
-    child.stderr.on('data', text => (output.stderr += text));
+    child.stderr.on('data', text => this.#logged.add((output.stderr += text)));
     this.ended = once(child, 'close').then(([code]) => ({ code, ...output }));
     this.#child = child;
   }
@@ -53,6 +53,10 @@ export class Process {
       }),
     ]);
     return pattern.exec(text)?.[1] ?? '';
+  }
+
+  async logs(text: string): Promise<void> {
+    await this.#logged.find(`log "${text}"`, sofar => sofar.includes(text));
   }
 
   type(line: string): void {

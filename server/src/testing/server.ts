@@ -26,6 +26,8 @@ export interface TestServerOptions {
   mail?: boolean;
   /** The folder of the web build, to serve the app too. */
   webDir?: string;
+  /** The folder of the built threads, which a busy server then starts. */
+  workersDir?: string;
 }
 
 /** Runs with real time, and can be moved. */
@@ -61,7 +63,7 @@ export class TestServer {
     readonly env: Environment,
     readonly clock: TestClock,
     readonly mailbox: Mailbox,
-    private readonly webDir: string | null,
+    private readonly options: TestServerOptions,
   ) {}
 
   static async create(options: TestServerOptions): Promise<TestServer> {
@@ -72,7 +74,7 @@ export class TestServer {
       env,
       new TestClock(),
       new Mailbox(),
-      options.webDir ?? null,
+      options,
     );
     server.#cleanUps.push(() => rm(dataDir, { recursive: true, force: true }));
     if (options.mail) {
@@ -108,7 +110,8 @@ export class TestServer {
       ),
       host: '127.0.0.1',
       port: this.url ? Number(new URL(this.url).port) : 0,
-      webDir: this.webDir,
+      webDir: this.options.webDir ?? null,
+      workersDir: this.options.workersDir,
       timers: false,
       clock: this.clock,
       log,
@@ -135,8 +138,8 @@ export class TestServer {
 
   /** A second server on the same PostgreSQL, closed along with this one. */
   async startPeer(): Promise<TestServer> {
-    const { dataDir, env, clock, mailbox, webDir } = this;
-    const peer = new TestServer(dataDir, env, clock, mailbox, webDir);
+    const { dataDir, env, clock, mailbox, options } = this;
+    const peer = new TestServer(dataDir, env, clock, mailbox, options);
     await peer.start();
     this.#cleanUps.push(() => peer.close());
     return peer;

@@ -1,3 +1,4 @@
+import { clientIdAt } from '@doorstep/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { ApiError } from '../api/ApiError';
 import type { AccountStorage, Device, LocalFile } from '../device/types';
@@ -108,7 +109,7 @@ export class Outbox<Services extends OutboxHost> {
     }
     const { api, clock, userId } = this.services();
     if (!userId) throw api.failure('unauthenticated');
-    const clientId = this.device.uuid();
+    const clientId = this.newClientId();
     const item: StoredItem = {
       clientId,
       kind: kind.name,
@@ -193,11 +194,15 @@ export class Outbox<Services extends OutboxHost> {
     return this.kinds.get(item.kind)?.quiet ?? false;
   }
 
+  private newClientId(): string {
+    return clientIdAt(this.services().clock.now(), this.device.uuid());
+  }
+
   /** What changes in an item that is known not to have arrived, to send it again. */
   private afresh(item: StoredItem): Partial<StoredItem> {
     return {
       ...((item.isWithdrawn || item.mayHaveArrived) && {
-        clientId: this.device.uuid(),
+        clientId: this.newClientId(),
         firstId: item.firstId ?? item.clientId,
       }),
       order: item.refusal ? this.store.nextOrder() : item.order,

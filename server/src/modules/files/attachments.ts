@@ -43,7 +43,7 @@ async function hold(tx: Tx, record: RecordRef, fileId: string): Promise<void> {
  * and undefined leaves it. It refuses before it writes anything.
  */
 export async function attachFile(
-  ctx: Context,
+  ctx: Pick<Context, 'clock'>,
   tx: Tx,
   record: RecordRef,
   url: string | null | undefined,
@@ -94,7 +94,7 @@ export async function shareFile(
 
 /** A file that no record holds is unreadable at once, and swept later. */
 export async function detachFiles(
-  ctx: Context,
+  ctx: Pick<Context, 'clock'>,
   tx: Tx,
   type: RecordRef['type'],
   recordIds: string[],

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
-import { favourEventLoop } from '../../platform/threads';
+import { GIVE_WAY } from '../../platform/priority';
 
 export interface Pixels {
   width: number;
@@ -14,6 +14,7 @@ export interface Pixels {
 // As text, so that the same code runs from the source and from the bundle.
 const DECODE = `
   const { parentPort, workerData } = require('node:worker_threads');
+  ${GIVE_WAY}
   const buffer = workerData.buffer;
   require(workerData.decoder).all({ buffer }).then(async ([image]) => {
     const { width, height } = image;
@@ -58,7 +59,6 @@ export async function decodeHeic(
     stdout: true,
     stderr: true,
   });
-  favourEventLoop();
   try {
     const signal = AbortSignal.timeout(60_000);
     const [pixels] = await once(worker, 'message', { signal });

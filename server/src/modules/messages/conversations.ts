@@ -15,7 +15,7 @@ import { Refusal } from '../../platform/refusal';
 import { toPerson } from '../accounts';
 import { accessCodeMask } from '../notifications';
 import { isShown, readOnlyReason } from './access';
-import { toUnreadCount } from './records';
+import { periodOf, toUnreadCount } from './records';
 
 function conversationsIn(db: Db) {
   return db
@@ -120,25 +120,28 @@ const readLatest = compiledOnce(
     userId: string,
     communityId: string | null,
     otherId: string | null,
+    lastPeriod: number,
     beforeTime: number,
     beforeId: string,
     limit: number,
   ) => {
     // With one person, a sum keeps the planner off the index of all by time.
-    const time = otherId
-      ? sql<number>`"threads"."lastMessageAt" + 0`
-      : sql.ref<number>('threads.lastMessageAt');
+    const period = otherId
+      ? sql<number>`"threads"."period" + 0`
+      : sql.ref<number>('threads.period');
     let query = conversationsIn(db)
       .where('threads.userId', '=', userId)
-      .where(time, '>', 0)
+      .where(period, '>', 0)
+      .where(period, '<=', lastPeriod)
       .where(
-        sql<boolean>`(${time}, "threads"."id") < (${beforeTime}, ${beforeId})`,
+        sql<boolean>`("threads"."lastMessageAt", "threads"."id") < (${beforeTime}, ${beforeId})`,
       );
     if (communityId)
       query = query.where('threads.communityId', '=', communityId);
     if (otherId) query = query.where('threads.otherId', '=', otherId);
     return query
-      .orderBy(time, 'desc')
+      .orderBy(period, 'desc')
+      .orderBy('threads.lastMessageAt', 'desc')
       .orderBy('threads.id', 'desc')
       .limit(limit);
   },
@@ -163,6 +166,7 @@ export async function listConversations(
     userId,
     communityId,
     otherId,
+    periodOf(time),
     time,
     id,
     limit + 1,

@@ -7,6 +7,7 @@ import { findReceipt, withdraw } from './receipts';
 import { erasePhotos, hideMessage } from './removal';
 import { routes } from './routes';
 import { addSamples } from './samples';
+import { sendThreadOf } from './send-thread';
 import { mailUnread } from './unread-mail';
 
 export { queueSend } from './send-queue';
@@ -14,8 +15,12 @@ export { queueSend } from './send-queue';
 export const messagesModule: Module = {
   routes,
   jobs: [{ name: 'unread messages', everyMs: MINUTE / 2, run: mailUnread }],
-  // From the start, so that it counts what is sent through other servers.
-  mount: ctx => void messageRateOf(ctx),
+
+  mount(ctx, app) {
+    // From the start, so that it counts what is sent through other servers.
+    messageRateOf(ctx);
+    app.addHook('onClose', () => sendThreadOf(ctx).stop());
+  },
 
   records: {
     message: {

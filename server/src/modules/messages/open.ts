@@ -24,7 +24,7 @@ function findThread(db: Db, pairing: Pairing): Promise<ThreadRow | undefined> {
 
 /** A post by one of the two, in their community, that both can read. */
 export async function findCited(
-  ctx: Context,
+  ctx: Pick<Context, 'modules'>,
   db: Db,
   { userId, otherId, communityId }: Pairing,
   about: About | null | undefined,
@@ -74,6 +74,7 @@ async function insertThreads(
     openedAt: null,
     stamp: 0,
     lastMessageAt: 0,
+    period: 0,
     unread: 0,
     readUpTo: null,
     muted: 0,

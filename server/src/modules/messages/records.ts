@@ -1,5 +1,5 @@
 import type { About, Message, UnreadCount } from '@doorstep/contract';
-import { iso } from '../../platform/clock';
+import { iso, MINUTE } from '../../platform/clock';
 import type { Tables } from '../../platform/database/tables';
 import type { CodeMask } from '../notifications';
 
@@ -8,6 +8,14 @@ export type MessageRow = Tables['messages'];
 
 /** Stored as typed, and masked each time it is served. */
 export type Quote = About & { text: string };
+
+/**
+ * Threads are indexed by this, and sorted within it. So a lively exchange moves
+ * no index entry, which would double what PostgreSQL writes for each message.
+ */
+export function periodOf(lastMessageAt: number): number {
+  return Math.ceil(lastMessageAt / (10 * MINUTE));
+}
 
 function toAbout(json: string, mask: CodeMask): Message['about'] {
   const { type, id, text } = JSON.parse(json) as Quote;

@@ -22,7 +22,7 @@ async function addChat(
     const input = { clientId: randomUUID(), conversationId, text };
     const readerId = senderId === first ? second : first;
     await ctx.transaction(async tx => {
-      await storeMessages(ctx, tx, [{ senderId, input }]);
+      await storeMessages(ctx, tx, [{ senderId, input, allowance: 1 }]);
       if (unread && at === lines.length - 1) return;
       await markRead(ctx, tx, readerId, conversationId, Infinity);
     });

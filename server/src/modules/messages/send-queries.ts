@@ -4,7 +4,11 @@ import type { Compilable } from 'kysely';
 import type { Flag } from '../../platform/database/columns';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Tx } from '../../platform/database/database';
-import { insertRows, updateRows } from '../../platform/database/rows';
+import {
+  insertRows,
+  updateRows,
+  writeAhead,
+} from '../../platform/database/rows';
 import type { Standing } from './access';
 import type { MessageRow, ThreadRow } from './records';
 
@@ -68,19 +72,17 @@ export function findByClientIds(
     .execute();
 }
 
-export async function insertMessages(
-  tx: Tx,
-  rows: MessageRow[],
-): Promise<void> {
-  await insertRows(tx, 'messages', rows).execute();
+export function insertMessages(tx: Tx, rows: MessageRow[]): Promise<void> {
+  return writeAhead(tx, insertRows(tx, 'messages', rows).compile());
 }
 
 export function saveSides(tx: Tx, sides: Side[]): Promise<void> {
-  return updateRows(
+  const update = updateRows(
     tx,
     'threads',
     ['id', 'userId'],
-    ['stamp', 'lastMessageAt', 'unread', 'mailAt', 'revision'],
+    ['stamp', 'lastMessageAt', 'period', 'unread', 'mailAt', 'revision'],
     sides,
   );
+  return writeAhead(tx, update);
 }

@@ -2,26 +2,22 @@
 // next, so that the cost of a transaction and its fsync is shared.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
-  type Language,
   messageInput,
+  type MessageInput,
   parseInput,
-  type ServerFrame,
 } from '@doorstep/contract';
 import { type Context, perServer } from '../../platform/context';
 import { isOutage } from '../../platform/database/outage';
 import { Refusal, toRefusal } from '../../platform/refusal';
-import { type Outcome, type Send, storeMessages } from './send';
+import { type Answer, answerAll, type Asker, type Origin } from './answers';
+import { messageRateOf } from './rate';
+import type { Outcome, Stored } from './send';
+import { sendThreadOf } from './send-thread';
 
-/** The socket that a send came by. */
-export interface Origin {
-  readonly language: Language;
-  send(frame: ServerFrame): void;
-  close(reason: 'restart'): void;
-}
-
-interface Waiting extends Send {
-  origin: Origin;
-  clientId: string;
+interface Waiting extends Asker {
+  senderId: string;
+  /** A refusal here keeps its place among the sender's answers. */
+  input: MessageInput | Refusal;
   done(): void;
 }
 
@@ -43,11 +39,20 @@ class Lane {
 
   async #run(): Promise<void> {
     this.#running = true;
-    while (this.#waiting.length > 0) {
-      await this.#gather();
-      const batch = this.#waiting.splice(0, MOST_IN_BATCH);
-      await this.#store(batch);
-      for (const send of batch) send.done();
+    let storing: Promise<Answer<Waiting>[]> | undefined;
+    while (storing || this.#waiting.length > 0) {
+      if (!storing) await this.#gather();
+      const answers = await (storing ?? this.#storeNext());
+      // The next batch sets off first, and is stored while this one is answered.
+      storing = this.#waiting.length > 0 ? this.#storeNext() : undefined;
+      await new Promise(resolve => process.nextTick(resolve));
+      await answerAll(this.ctx, answers);
+      for (const [send, answer] of answers) {
+        if (answer instanceof Refusal && this.#cutOff.has(send.origin)) {
+          send.origin.close('restart');
+        }
+        send.done();
+      }
     }
     this.#running = false;
   }
@@ -62,44 +67,59 @@ class Lane {
     } while (waiting.length > before && waiting.length < MOST_IN_BATCH);
   }
 
-  async #store(all: Waiting[], isSecondTry = false): Promise<void> {
-    const { ctx } = this;
-    const batch = all.filter(send => !this.#cutOff.has(send.origin));
-    if (batch.length === 0) return;
-    let outcomes: Outcome[];
+  #storeNext(): Promise<Answer<Waiting>[]> {
+    return this.#store(this.#waiting.splice(0, MOST_IN_BATCH));
+  }
+
+  async #store(
+    all: Waiting[],
+    isSecondTry = false,
+  ): Promise<Answer<Waiting>[]> {
+    const batch = all.filter(send => {
+      const isDropped = this.#cutOff.has(send.origin);
+      if (isDropped) send.done();
+      return !isDropped;
+    });
     try {
-      outcomes = await ctx.transaction(tx => storeMessages(ctx, tx, batch));
+      return await this.#judge(batch);
     } catch (error) {
       if (isOutage(error) || isSecondTry) return this.#fail(batch, error);
-      // One at a time, a fault hurts only its cause, and a resend that raced
-      // its original through another server finds it stored.
-      for (const send of batch) await this.#store([send], true);
-      return;
     }
-    batch.forEach((send, at) => this.#answer(send, outcomes[at] as Outcome));
+    // One at a time, a fault hurts only its cause, and a resend that raced
+    // its original through another server finds it stored.
+    const answers: Answer<Waiting>[] = [];
+    for (const send of batch)
+      answers.push(...(await this.#store([send], true)));
+    return answers;
+  }
+
+  async #judge(batch: Waiting[]): Promise<Answer<Waiting>[]> {
+    const { ctx } = this;
+    const rate = messageRateOf(ctx);
+    const sends = batch.flatMap(({ senderId, input }) =>
+      input instanceof Refusal
+        ? []
+        : { senderId, input, allowance: rate.allowanceOf(senderId) },
+    );
+    const outcomes =
+      sends.length > 0 ? await sendThreadOf(ctx).store(sends) : [];
+
+    function settle({ senderId, input }: Waiting): Stored | Refusal {
+      if (input instanceof Refusal) return input;
+      const outcome = outcomes.shift() as Outcome;
+      if (outcome === 'message_rate') return rate.refuse(senderId);
+      if (typeof outcome === 'string') return new Refusal(outcome);
+      if (outcome.news) rate.count(senderId);
+      return outcome;
+    }
+    return batch.map(send => [send, settle(send)]);
   }
 
   /** Later frames of these sockets would overtake the failed, so they are cut off. */
-  #fail(batch: Waiting[], error: unknown): void {
+  #fail(batch: Waiting[], error: unknown): Answer<Waiting>[] {
     const refusal = toRefusal(error, this.ctx.log);
-    for (const send of batch) this.#answer(send, { refusal });
-    for (const { origin } of batch) {
-      this.#cutOff.add(origin);
-      origin.close('restart');
-    }
-  }
-
-  #answer({ origin, clientId }: Waiting, outcome: Outcome): void {
-    if ('deliveries' in outcome) {
-      for (const [userIds, frame] of outcome.deliveries) {
-        this.ctx.bus.publish(userIds, frame);
-      }
-    } else if ('resent' in outcome) {
-      origin.send({ type: 'message', message: outcome.resent });
-    } else {
-      const body = outcome.refusal.toBody(origin.language);
-      origin.send({ type: 'refused', clientId, ...body });
-    }
+    for (const { origin } of batch) this.#cutOff.add(origin);
+    return batch.map(send => [send, refusal]);
   }
 }
 

@@ -1,10 +1,9 @@
 // The send rule, over a batch: each message is judged alone, in order, and all
 // that pass are stored together.
 import {
+  type ErrorCode,
   limits,
-  type Message,
   type MessageInput,
-  type ServerFrame,
   shorten,
 } from '@doorstep/contract';
 import type { Context } from '../../platform/context';
@@ -12,20 +11,9 @@ import type { Tx } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
 import { Refusal } from '../../platform/refusal';
 import { attachFile } from '../files';
-import {
-  accessCodeMask,
-  buildNotification,
-  type CodeMask,
-} from '../notifications';
 import { isShown, readOnlyReason } from './access';
 import { findCited } from './open';
-import { messageRateOf } from './rate';
-import {
-  type MessageRow,
-  type Quote,
-  toMessage,
-  toUnreadCount,
-} from './records';
+import { type MessageRow, periodOf, type Quote } from './records';
 import {
   findByClientIds,
   insertMessages,
@@ -35,53 +23,44 @@ import {
 } from './send-queries';
 import { MAIL_DELAY_MS } from './unread-mail';
 
+/** All that the rule needs of a server, which another thread can have too. */
+export type Surroundings = Pick<Context, 'clock' | 'modules'>;
+
 export interface Send {
   senderId: string;
-  /** A refusal here keeps its place among the sender's answers. */
-  input: MessageInput | Refusal;
+  input: MessageInput;
+  /** How many of their messages this batch may store. */
+  allowance: number;
 }
 
-export type Outcome =
-  | { refusal: Refusal }
-  | { resent: Message }
-  | { deliveries: [userIds: string[], frame: ServerFrame][] };
+export interface Stored {
+  row: MessageRow;
+  communityId: string;
+  /** Null for a resend. */
+  news: {
+    senderName: string;
+    recipient: Pick<Side, 'userId' | 'language' | 'unread' | 'revision'>;
+    wantsPush: boolean;
+  } | null;
+}
+
+/** Plain data, as it may cross between threads. */
+export type Outcome = Stored | ErrorCode;
 
 /** Longer than an excerpt, so that a code across the cut is still masked. */
 const QUOTE_LENGTH = 4 * limits.preview;
 
-function deliveriesOf(
-  row: MessageRow,
-  sender: Side,
-  recipient: Side,
-  mask: CodeMask,
-): Outcome {
-  const to = [recipient.userId];
-  const message = toMessage(row, mask);
-  const lastText = mask.preview(row.text ?? '');
-  const deliveries: [string[], ServerFrame][] = [
-    [[sender.userId, ...to], { type: 'message', message, lastText }],
-    [to, { type: 'unread', ...toUnreadCount(recipient) }],
-  ];
-  if (recipient.notifyMessages && !recipient.muted) {
-    const notification = buildNotification(
-      {
-        kind: 'message',
-        id: row.id,
-        communityId: sender.communityId,
-        targetId: sender.id,
-        actorId: sender.userId,
-        actorName: sender.displayName,
-      },
-      { language: recipient.language, mask },
-    );
-    deliveries.push([to, { type: 'push', notification }]);
-  }
-  return { deliveries };
+function newsFor(recipient: Side, sender: Side): Stored['news'] {
+  const { userId, language, unread, revision } = recipient;
+  return {
+    senderName: sender.displayName,
+    recipient: { userId, language, unread, revision },
+    wantsPush: Boolean(recipient.notifyMessages && !recipient.muted),
+  };
 }
 
 class Batch {
   readonly #sides = new Map<string, Side[]>();
-  readonly #masks = new Map<string, CodeMask>();
   /** By sender and clientId: those stored before, and those of this batch. */
   readonly #known = new Map<string, MessageRow>();
   readonly #sentBy = new Map<string, number>();
@@ -90,7 +69,7 @@ class Batch {
   #now = 0;
 
   constructor(
-    private readonly ctx: Context,
+    private readonly ctx: Surroundings,
     private readonly tx: Tx,
   ) {}
 
@@ -100,10 +79,7 @@ class Batch {
     const conversationIds = inputs.map(input => input.conversationId);
     const sides = await lockSides(tx, conversationIds, clientIds);
     for (const side of sides) {
-      const { id, communityId } = side;
-      this.#sides.set(id, [...(this.#sides.get(id) ?? []), side]);
-      if (this.#masks.has(communityId)) continue;
-      this.#masks.set(communityId, await accessCodeMask(ctx, tx, communityId));
+      this.#sides.set(side.id, [...(this.#sides.get(side.id) ?? []), side]);
     }
     if (sides[0]?.resent) {
       for (const row of await findByClientIds(tx, clientIds)) {
@@ -113,28 +89,24 @@ class Batch {
     this.#now = ctx.clock.now();
   }
 
-  async judge({ senderId, input }: Send): Promise<Outcome> {
-    if (input instanceof Refusal) return { refusal: input };
+  async judge({ senderId, input, allowance }: Send): Promise<Outcome> {
     const sides = this.#sides.get(input.conversationId);
     const sender = sides?.find(side => side.userId === senderId);
     const recipient = sides?.find(side => side !== sender);
-    const mask = sender && this.#masks.get(sender.communityId);
-    if (!sender || !recipient || !mask || !isShown(sender)) {
-      return { refusal: new Refusal('not_found') };
-    }
+    if (!sender || !recipient || !isShown(sender)) return 'not_found';
+    const { communityId } = sender;
 
     // Before any other check: what was stored stays confirmed, whatever happened since.
     const stored = this.#known.get(senderId + input.clientId);
     if (stored) {
       return stored.conversationId === sender.id
-        ? { resent: toMessage(stored, mask) }
-        : { refusal: new Refusal('client_id_reused') };
+        ? { row: stored, communityId, news: null }
+        : 'client_id_reused';
     }
     const reason = readOnlyReason(sender, recipient);
-    if (reason) return { refusal: new Refusal(reason) };
+    if (reason) return reason;
     const sent = this.#sentBy.get(senderId) ?? 0;
-    const tooFast = messageRateOf(this.ctx).check(senderId, sent, this.#now);
-    if (tooFast) return { refusal: tooFast };
+    if (sent >= allowance) return 'message_rate';
 
     const row: MessageRow = {
       id: newId(),
@@ -149,10 +121,10 @@ class Batch {
       changedAt: null,
     };
     const refusal = row.imageUrl && (await this.#attachPhoto(row));
-    if (refusal) return { refusal };
+    if (refusal) return refusal;
     this.#sentBy.set(senderId, sent + 1);
     this.#accept(row, sender, recipient);
-    return deliveriesOf(row, sender, recipient, mask);
+    return { row, communityId, news: newsFor(recipient, sender) };
   }
 
   async save(): Promise<void> {
@@ -167,6 +139,7 @@ class Batch {
     if (recipient.unread++ === 0) recipient.mailAt = row.sentAt + MAIL_DELAY_MS;
     for (const side of [sender, recipient]) {
       side.stamp = side.lastMessageAt = row.sentAt;
+      side.period = periodOf(row.sentAt);
       side.revision++;
       this.#touched.add(side);
     }
@@ -180,14 +153,14 @@ class Batch {
     return JSON.stringify({ ...about, text } satisfies Quote);
   }
 
-  async #attachPhoto(row: MessageRow): Promise<Refusal | null> {
+  async #attachPhoto(row: MessageRow): Promise<ErrorCode | null> {
     const record = { type: 'message', id: row.id } as const;
     const rules = { ownerId: row.senderId };
     try {
       await attachFile(this.ctx, this.tx, record, row.imageUrl, rules);
       return null;
     } catch (error) {
-      if (error instanceof Refusal) return error;
+      if (error instanceof Refusal) return error.code;
       throw error;
     }
   }
@@ -195,14 +168,12 @@ class Batch {
 
 /** One outcome for each send, to act on once the transaction has committed. */
 export async function storeMessages(
-  ctx: Context,
+  ctx: Surroundings,
   tx: Tx,
   sends: Send[],
 ): Promise<Outcome[]> {
   const batch = new Batch(ctx, tx);
-  await batch.load(
-    sends.flatMap(({ input }) => (input instanceof Refusal ? [] : input)),
-  );
+  await batch.load(sends.map(send => send.input));
   const outcomes: Outcome[] = [];
   for (const send of sends) outcomes.push(await batch.judge(send));
   await batch.save();

@@ -27,7 +27,10 @@ export interface Relay {
 /** Tell it only what is committed: call it from `tx.afterCommit`. */
 export class Bus {
   relay: Relay | null = null;
-  readonly #listeners = new Map<string, ((payload: never) => void)[]>();
+  readonly #listeners = new Map<
+    string,
+    ((payload: never, isOwn: boolean) => void)[]
+  >();
 
   constructor(private readonly log: Log) {}
 
@@ -45,12 +48,12 @@ export class Bus {
   emit<Topic extends keyof Topics>(topic: Topic, payload: Topics[Topic]): void {
     const event = [topic, payload] as BusEvent;
     this.relay?.send(event);
-    this.deliver(event);
+    this.deliver(event, true);
   }
 
   on<Topic extends keyof Topics>(
     topic: Topic,
-    listener: (payload: Topics[Topic]) => void,
+    listener: (payload: Topics[Topic], isOwn: boolean) => void,
   ): void {
     this.#listeners.set(topic, [
       ...(this.#listeners.get(topic) ?? []),
@@ -63,10 +66,10 @@ export class Bus {
     await this.relay?.flush();
   }
 
-  deliver([topic, payload]: BusEvent): void {
+  deliver([topic, payload]: BusEvent, isOwn = false): void {
     for (const listener of this.#listeners.get(topic) ?? []) {
       try {
-        listener(payload as never);
+        listener(payload as never, isOwn);
       } catch (err) {
         this.log.error({ err, topic }, 'An event listener failed');
       }

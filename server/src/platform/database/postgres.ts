@@ -30,23 +30,48 @@ export function connectionOptions(url: string): pg.ClientConfig {
   };
 }
 
-/** Names each statement, so that the connection parses and plans it once. */
-function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
+/** Starts a statement, in a transaction, whose answer nobody needs. */
+export const UNAWAITED = '/* unawaited */ ';
+
+/**
+ * Names each statement, so that the connection parses and plans it once. And
+ * `begin` and unawaited statements travel with the next, which fails if they do.
+ */
+function withFewerTrips(client: pg.PoolClient): PostgresPoolClient {
   const names = new Map<string, string>();
+  const ahead: Promise<unknown>[] = [];
+  let isSound = true;
   // The query in flight is told of a lost connection. Unheard, it would crash.
   client.on('error', () => {});
 
-  function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+  function send(text: string, values: unknown[]): Promise<pg.QueryResult> {
     if (values.length === 0) return client.query(text);
     let name = names.get(text);
     if (!name) names.set(text, (name = `s${names.size}`));
     return client.query({ name, text, values });
   }
 
+  function query(text: string, values: unknown[]): Promise<object> {
+    if (text !== 'begin' && !text.startsWith(UNAWAITED)) {
+      const answer = send(text, values);
+      if (ahead.length === 0) return answer;
+      return Promise.all([...ahead.splice(0), answer]).then(() => answer);
+    }
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    const answer = send(text, values);
+    // What followed it may not have been prepared, though its name is taken.
+    answer.catch(() => (isSound = false));
+    ahead.push(answer);
+    return Promise.resolve({});
+  }
+
   return {
     query: query as unknown as PostgresPoolClient['query'],
     // Closing a connection is what frees its statements.
-    release: () => client.release(names.size > MOST_PREPARED_STATEMENTS),
+    release: () =>
+      client.release(!isSound || names.size > MOST_PREPARED_STATEMENTS),
   };
 }
 
@@ -54,6 +79,7 @@ export function postgresDialect(url: string, connections: number): Dialect {
   const pool = new pg.Pool({
     ...connectionOptions(url),
     max: connections,
+    pipeline: true,
     idleTimeoutMillis: 300_000,
   });
   // The pool drops an idle connection that fails, and opens another on demand.
@@ -64,7 +90,7 @@ export function postgresDialect(url: string, connections: number): Dialect {
     const client = await pool.connect();
     let wrapper = wrappers.get(client);
     if (!wrapper) {
-      wrappers.set(client, (wrapper = withPreparedStatements(client)));
+      wrappers.set(client, (wrapper = withFewerTrips(client)));
       await client.query(PLANNER_SETTINGS).catch((error: unknown) => {
         client.release(true);
         throw error;

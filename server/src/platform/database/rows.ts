@@ -8,6 +8,7 @@ import {
 } from 'kysely';
 import { EachRow } from './compilers';
 import type { Db, Tx } from './database';
+import { UNAWAITED } from './postgres';
 import type { Tables } from './tables';
 
 export function isPostgres(db: Db): boolean {
@@ -31,13 +32,13 @@ export function insertRows<Table extends keyof Tables>(
 }
 
 /** Sets the other columns of the rows that `keys` name, by one prepared statement. */
-export async function updateRows<Table extends keyof Tables>(
+export function updateRows<Table extends keyof Tables>(
   tx: Tx,
   table: Table,
   keys: AnyColumn<Tables, Table>[],
   values: AnyColumn<Tables, Table>[],
   rows: Tables[Table][],
-): Promise<void> {
+): CompiledQuery {
   const columns = [...values, ...keys];
   const onPostgres = isPostgres(tx);
   const given = (column: string) => (onPostgres ? `given."${column}"` : '?');
@@ -46,10 +47,13 @@ export async function updateRows<Table extends keyof Tables>(
   const from = onPostgres
     ? `from json_populate_recordset(null::"${table}", $1) as given`
     : '';
-  await tx.executeQuery(
-    CompiledQuery.raw(
-      `update "${table}" set ${set.join()} ${from} where ${match.join(' and ')}`,
-      [onPostgres ? JSON.stringify(rows, columns) : new EachRow(columns, rows)],
-    ),
+  return CompiledQuery.raw(
+    `update "${table}" set ${set.join()} ${from} where ${match.join(' and ')}`,
+    [onPostgres ? JSON.stringify(rows, columns) : new EachRow(columns, rows)],
   );
+}
+
+/** Saves a trip to PostgreSQL. If it fails, so does the next statement or the commit. */
+export async function writeAhead(tx: Tx, query: CompiledQuery): Promise<void> {
+  await tx.executeQuery({ ...query, sql: UNAWAITED + query.sql });
 }

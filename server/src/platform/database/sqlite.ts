@@ -1,8 +1,10 @@
+import { isMainThread } from 'node:worker_threads';
 import {
   type CompiledQuery,
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type QueryExecutorProvider,
   type QueryResult,
   SqliteAdapter,
   SqliteIntrospector,
@@ -57,10 +59,8 @@ class Lease implements DatabaseConnection {
   }
 
   release(): void {
-    if (this.#transaction === this.driver.writer) {
-      this.driver.checkpoints.startIfDue();
-      this.driver.lock.release();
-    } else this.#transaction?.native.close();
+    if (this.#transaction === this.driver.writer) this.driver.endTurn();
+    else this.#transaction?.native.close();
     this.#transaction = null;
   }
 }
@@ -76,6 +76,12 @@ class SqliteDriver implements Driver {
     this.writer = new Handle(file);
     this.reader = new Handle(file);
     this.checkpoints = new Checkpoints(this.writer, this.lock);
+  }
+
+  endTurn(): void {
+    // The lock of another thread's driver would not keep the main one's writes out.
+    if (isMainThread) this.checkpoints.startIfDue();
+    this.lock.release();
   }
 
   async init(): Promise<void> {}
@@ -109,11 +115,36 @@ class SqliteDriver implements Driver {
   }
 }
 
+class Adapter extends SqliteAdapter {
+  constructor(readonly driver: SqliteDriver) {
+    super();
+  }
+}
+
 export function sqliteDialect(file: string): Dialect {
+  const driver = new SqliteDriver(file);
   return {
-    createDriver: () => new SqliteDriver(file),
+    createDriver: () => driver,
     createQueryCompiler: () => new SqliteCompiler(),
-    createAdapter: () => new SqliteAdapter(),
+    createAdapter: () => new Adapter(driver),
     createIntrospector: db => new SqliteIntrospector(db),
   };
+}
+
+/**
+ * For `work` that writes on another thread. SQLite has one writer, and a write
+ * here that met the other's lock would stop the event loop until it was free.
+ */
+export async function lendWriting<Result>(
+  db: QueryExecutorProvider,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const { adapter } = db.getExecutor();
+  if (!(adapter instanceof Adapter)) return work();
+  await adapter.driver.lock.acquire();
+  try {
+    return await work();
+  } finally {
+    adapter.driver.endTurn();
+  }
 }

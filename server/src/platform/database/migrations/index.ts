@@ -16,6 +16,7 @@ import { createMessages } from './messages';
 import { createNotifications } from './notifications';
 import { createPlatform } from './platform';
 import { createServices } from './services';
+import { indexThreadsByPeriod } from './thread-periods';
 
 /** Applied in this order. A released migration keeps its name and its effect. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   claims: createClaims,
   eventChannel: createEventChannel,
   lookups: indexLookups,
+  threadPeriods: indexThreadsByPeriod,
 };

@@ -13,6 +13,8 @@ export interface MessageTables {
     stamp: number;
     /** 0 until the first message. The same in both rows. */
     lastMessageAt: number;
+    /** `periodOf(lastMessageAt)`. */
+    period: number;
     unread: number;
     readUpTo: number | null;
     muted: Flag;

@@ -16,3 +16,9 @@ export function favourEventLoop(): void {
     // A sandbox may refuse, or the priority may be lower already.
   }
 }
+
+/** The same, as code that a thread which starts later runs on itself. */
+export const GIVE_WAY =
+  process.platform === 'linux'
+    ? `try { require('node:os').setPriority(${constants.priority.PRIORITY_BELOW_NORMAL}); } catch {}`
+    : '';
