@@ -23,4 +23,5 @@ export * from './features/info';
 export * from './features/messages';
 export * from './features/moderation';
 export * from './features/notifications';
+export * from './features/reads';
 export * from './features/services';

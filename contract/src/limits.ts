@@ -58,5 +58,6 @@ export const limits = {
   servicesFallbackMs: 48 * hour,
   callTimeoutMs: 15_000,
   pageSize: 20,
+  readsTogether: 20,
   pageSizeMax: 500,
 } as const;

@@ -12,6 +12,7 @@ import { infoRoutes } from './features/info';
 import { messageRoutes } from './features/messages';
 import { moderationRoutes } from './features/moderation';
 import { notificationRoutes } from './features/notifications';
+import { readRoutes } from './features/reads';
 import { serviceRoutes } from './features/services';
 import { statusRoutes } from './features/status';
 
@@ -30,7 +31,8 @@ type Routes = typeof statusRoutes &
   typeof serviceRoutes &
   typeof editorRoutes &
   typeof moderationRoutes &
-  typeof notificationRoutes;
+  typeof notificationRoutes &
+  typeof readRoutes;
 
 export const routes: Routes = {
   ...statusRoutes,
@@ -47,6 +49,7 @@ export const routes: Routes = {
   ...editorRoutes,
   ...moderationRoutes,
   ...notificationRoutes,
+  ...readRoutes,
 };
 
 export type RouteName = keyof Routes;
@@ -96,4 +99,18 @@ export function routePath(
     return encodeURIComponent(value);
   });
   return apiPrefix + path;
+}
+
+const patterns: Partial<Record<RouteName, RegExp>> = {};
+
+/** The parameters in a path, if it is this route's. Ids have nothing to unescape. */
+export function matchPath(
+  name: RouteName,
+  path: string,
+): Record<string, string> | null {
+  const pattern = (patterns[name] ??= new RegExp(
+    `^${apiPrefix}${routes[name].path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`,
+  ));
+  const match = pattern.exec(path);
+  return match && { ...match.groups };
 }

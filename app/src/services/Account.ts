@@ -124,10 +124,11 @@ export class Account {
   }
 
   private resync(): void {
-    [...this.catchUps, this.profileRefresh].forEach(chore => chore.request());
-    void catchUpQueries(this.services.queryClient).then(
-      this.queryRetry.request,
-    );
+    const { api, queryClient } = this.services;
+    api.together(() => {
+      [...this.catchUps, this.profileRefresh].forEach(chore => chore.request());
+      void catchUpQueries(queryClient).then(this.queryRetry.request);
+    });
   }
 
   private onFrame(frame: ServerFrame): void {

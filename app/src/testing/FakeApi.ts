@@ -1,7 +1,9 @@
 import {
   apiPrefix,
   errorStatus,
+  matchPath,
   parseInput,
+  parseQuery,
   routes,
   type ErrorBody,
   type ErrorCode,
@@ -46,15 +48,7 @@ export class Refusal extends Error {
   }
 }
 
-const patterns = Object.entries<RouteDefinition>(routes).map(
-  ([name, route]) => ({
-    name: name as RouteName,
-    route,
-    pattern: new RegExp(
-      `^${apiPrefix}${route.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`,
-    ),
-  }),
-);
+const names = Object.keys(routes) as RouteName[];
 
 const emptyPage = { items: [], nextCursor: null };
 
@@ -118,16 +112,41 @@ export class FakeApi {
     }
   };
 
+  private async read(
+    path: string,
+    call: InternalAxiosRequestConfig,
+  ): Promise<object> {
+    const [url, search] = path.split('?');
+    const schema = names
+      .map(
+        name =>
+          matchPath(name, url ?? '') && (routes[name] as RouteDefinition).query,
+      )
+      .find(Boolean);
+    const query =
+      schema &&
+      parseQuery(schema, Object.fromEntries(new URLSearchParams(search)));
+    const params = query && query.ok ? query.value : {};
+    const { status, data } = await this.adapter({
+      ...call,
+      method: 'get',
+      url,
+      params,
+      data: undefined,
+    });
+    return { status, body: status === 200 ? JSON.parse(data) : data };
+  }
+
   private async handle(config: InternalAxiosRequestConfig): Promise<unknown> {
     const { method = '', url = '', data, headers } = config;
-    const match = patterns.find(
-      ({ route, pattern }) =>
-        route.method === method.toUpperCase() && pattern.test(url),
+    const name = names.find(
+      each =>
+        routes[each].method === method.toUpperCase() && matchPath(each, url),
     );
-    if (!match) throw new Refusal('not_found');
-    const { name, route, pattern } = match;
+    if (!name) throw new Refusal('not_found');
+    const route: RouteDefinition = routes[name];
     const request = {
-      params: { ...pattern.exec(url)?.groups },
+      params: matchPath(name, url),
       query: config.params ?? {},
       body: typeof data === 'string' ? JSON.parse(data) : data,
       token:
@@ -140,6 +159,11 @@ export class FakeApi {
     }
     if (route.body && !parseInput(route.body, request.body).ok) {
       throw new Refusal('invalid');
+    }
+    if (name === 'readTogether' && !this.handlers[name]) {
+      const { paths } = request.body as RouteBody<'readTogether'>;
+      const reads = paths.map(path => this.read(path, config));
+      return { answers: await Promise.all(reads) };
     }
     const handler = this.handlers[name] as
       ((request: unknown) => unknown) | undefined;

@@ -3,11 +3,12 @@ import type { Page } from '@playwright/test';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
+/** A response's headers and body, or a part of it, and the route whose answer that is. */
+export type Answer = [route: RouteName, text: string];
+
 export interface Call {
-  route: RouteName;
   token: string | null;
-  /** The response's headers and body. */
-  answer: Promise<string>;
+  answers: Promise<Answer[]>;
 }
 
 const patterns = Object.entries(routes)
@@ -24,10 +25,34 @@ function routeOf(method?: string, address?: string): RouteName | undefined {
   return patterns.find(({ line }) => line.test(`${method} ${address}`))?.name;
 }
 
+/** Reads made together are each held to their own route's rules. */
+function answersIn(
+  route: RouteName,
+  asked: string,
+  headers: string,
+  body: string,
+): Answer[] {
+  if (route !== 'readTogether' || !body.startsWith('{"answers"'))
+    return [[route, headers + body]];
+  const { answers } = JSON.parse(body);
+  return JSON.parse(asked).paths.map((path: string, at: number) => [
+    routeOf('GET', path) ?? route,
+    headers + JSON.stringify(answers[at]),
+  ]);
+}
+
 const tokenIn = (authorization?: string) =>
   authorization?.split(' ')[1] ?? null;
 
-function copyOf(response: ServerResponse): Promise<string> {
+function copyOf(
+  route: RouteName,
+  request: IncomingMessage,
+  response: ServerResponse,
+): Promise<Answer[]> {
+  let asked = '';
+  const push = request.push.bind(request);
+  if (route === 'readTogether')
+    request.push = chunk => ((asked += chunk ?? ''), push(chunk));
   const chunks: Buffer[] = [];
   for (const method of ['write', 'end'] as const) {
     const send = response[method].bind(response) as (
@@ -41,7 +66,14 @@ function copyOf(response: ServerResponse): Promise<string> {
   }
   return new Promise(resolve =>
     response.on('close', () =>
-      resolve(JSON.stringify(response.getHeaders()) + Buffer.concat(chunks)),
+      resolve(
+        answersIn(
+          route,
+          asked,
+          JSON.stringify(response.getHeaders()),
+          String(Buffer.concat(chunks)),
+        ),
+      ),
     ),
   );
 }
@@ -58,7 +90,7 @@ export function tapCalls(url: string, hear: (call: Call) => void): () => void {
     const route = routeOf(request.method, request.url);
     if (!route) return;
     const token = tokenIn(request.headers.authorization);
-    hear({ route, token, answer: copyOf(response) });
+    hear({ token, answers: copyOf(route, request, response) });
   }
   subscribe('http.server.request.start', onRequest);
   return () => unsubscribe('http.server.request.start', onRequest);
@@ -71,6 +103,10 @@ export function tapPage(page: Page, hear: (call: Call) => void): void {
     const route = routeOf(request.method(), new URL(request.url()).pathname);
     if (!route) return;
     const token = tokenIn(request.headers().authorization);
-    hear({ route, token, answer: response.text().catch(() => '') });
+    const answers = response.text().then(
+      body => answersIn(route, request.postData() ?? '', '', body),
+      () => [],
+    );
+    hear({ token, answers });
   });
 }

@@ -11,7 +11,7 @@ import {
   secretsIn,
 } from '../../../server/src/testing/security/secrets';
 import { stored, storedToken } from './device';
-import { type Call, tapCalls } from './responses';
+import { type Answer, type Call, tapCalls } from './responses';
 
 interface Reader {
   role: Role;
@@ -58,9 +58,9 @@ export class SecretWatch {
       this.roles.set(id, role as Role);
   }
 
-  hearCall({ route, token, answer }: Call): void {
+  hearCall({ token, answers }: Call): void {
     const before = this.readerOf(token);
-    const search = async (text: string) => {
+    const search = async ([route, text]: Answer) => {
       if (!holdsSecret(text)) return [];
       // A call can change its caller: signing in gives a token, and leaving takes a role.
       const given = /"token":"([^"]+)"/.exec(text)?.[1];
@@ -70,7 +70,9 @@ export class SecretWatch {
       );
       return first.length < second.length ? first : second;
     };
-    this.findings.push(answer.then(search));
+    this.findings.push(
+      answers.then(async all => (await Promise.all(all.map(search))).flat()),
+    );
   }
 
   /** Pushes are frames too. */

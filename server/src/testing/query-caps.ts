@@ -19,6 +19,8 @@ export const mostQueries: Record<RouteName, number> = {
   redeemLink: 7,
   resetPassword: 10,
   getMe: 2,
+  /** Of `getMe` and `listFeed`: it adds none of its own. */
+  readTogether: 8,
   exportMe: 15,
   getReceipt: 7,
   listCommunities: 1,

@@ -17,6 +17,7 @@ import axios, {
 } from 'axios';
 import type { Device, LocalFile } from '../device/types';
 import { ApiError, type LocalErrorCode } from './ApiError';
+import { Gathering } from './Gathering';
 import type { ServerClock } from './ServerClock';
 
 type CallInput<Name extends RouteName> = RouteInput<Name> & {
@@ -54,6 +55,9 @@ const isErrorBody = (data: unknown): data is ErrorBody =>
 
 export class Api {
   private readonly http: AxiosInstance;
+  private readonly gathering = new Gathering(paths =>
+    this.callAlone('readTogether', { body: { paths } }),
+  );
 
   constructor(
     private readonly device: Device,
@@ -98,23 +102,25 @@ export class Api {
   failure = (code: LocalErrorCode): ApiError =>
     ApiError.local(code, this.language());
 
-  call = async <Name extends RouteName>(
+  call = <Name extends RouteName>(
     name: Name,
-    ...[input]: CallArguments<Name>
+    ...[given]: CallArguments<Name>
   ): Promise<RouteResponse<Name>> => {
-    const { params, query, body, signal } = (input ?? {}) as AnyInput;
-    const route: RouteDefinition = routes[name];
-    const response = await this.request({
-      method: route.method,
-      url: routePath(name, params),
-      params: query,
-      data: body ?? (route.body && {}),
-      // Without a body, axios would still announce a form, which the server refuses.
-      headers: route.body ? {} : { 'Content-Type': false },
-      signal,
-    });
-    return this.recordIn(response, route) as RouteResponse<Name>;
+    const input = (given ?? {}) as AnyInput;
+    const alone = (): Promise<RouteResponse<Name>> =>
+      this.callAlone(name, input);
+    if (!this.gathering.takes(name)) return alone();
+    const url = routePath(name, input.params);
+    return this.gathering.add(
+      axios.getUri({ url, params: input.query }),
+      alone,
+    );
   };
+
+  /** The catch-up reads that `work` starts, before it awaits anything, leave as one call. */
+  together<Result>(work: () => Result): Result {
+    return this.gathering.during(work);
+  }
 
   /** A server that cuts an upload short looks like a lost network, which is retried for ever. */
   checkSize({ size = 0, mimeType }: LocalFile): void {
@@ -152,6 +158,23 @@ export class Api {
     });
     return response.data;
   };
+
+  private async callAlone<Name extends RouteName>(
+    name: Name,
+    { params, query, body, signal }: AnyInput,
+  ): Promise<RouteResponse<Name>> {
+    const route: RouteDefinition = routes[name];
+    const response = await this.request({
+      method: route.method,
+      url: routePath(name, params),
+      params: query,
+      data: body ?? (route.body && {}),
+      // Without a body, axios would still announce a form, which the server refuses.
+      headers: route.body ? {} : { 'Content-Type': false },
+      signal,
+    });
+    return this.recordIn(response, route) as RouteResponse<Name>;
+  }
 
   /** A Wi-Fi sign-in page answers 200 too, and must not pass for a confirmation. */
   private recordIn(response: AxiosResponse, route: RouteDefinition): unknown {

@@ -93,13 +93,9 @@ export function refetchOutdated(client: QueryClient): Promise<void> {
   );
 }
 
-/** After events may have been missed. Queries whose `meta` has `isUrgent` are asked for first. */
+/** After events may have been missed. */
 export function catchUpQueries(client: QueryClient): Promise<void> {
   markOutdated(client, []);
-  void client.refetchQueries(
-    { type: 'active', predicate: ({ meta }) => meta?.isUrgent === true },
-    { cancelRefetch: false },
-  );
   return refetchOutdated(client);
 }
 

@@ -2,6 +2,7 @@ import type { Role } from '@doorstep/contract';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
+import { mergedRead } from '../../platform/database/together';
 import { Refusal } from '../../platform/refusal';
 
 export type CommunityRow = Tables['communities'];
@@ -12,16 +13,27 @@ export interface Access {
   isReferent: boolean;
 }
 
-const readAccess = compiledOnce((db, userId: string, communityId: string) =>
-  db
+function activeMemberships(db: Db) {
+  return db
     .selectFrom('memberships')
     .innerJoin('communities', 'communities.id', 'memberships.communityId')
     .selectAll('communities')
-    .select('memberships.role')
+    .select(['memberships.userId', 'memberships.role'])
+    .where('memberships.status', '=', 'active');
+}
+
+const lockMembership = compiledOnce((db, userId: string, communityId: string) =>
+  activeMemberships(db)
     .where('memberships.userId', '=', userId)
     .where('memberships.communityId', '=', communityId)
-    .where('memberships.status', '=', 'active')
-    .$if(db.isTransaction, query => query.forNoKeyUpdate('memberships')),
+    .forNoKeyUpdate('memberships'),
+);
+
+const readMemberships = mergedRead(
+  compiledOnce((db, userIds: string[]) =>
+    activeMemberships(db).where('memberships.userId', 'in', userIds),
+  ),
+  row => row.userId,
 );
 
 /**
@@ -34,9 +46,12 @@ export async function findAccess(
   userId: string,
   communityId: string,
 ): Promise<Access | null> {
-  const [row] = await readAccess(db, userId, communityId);
+  const rows = db.isTransaction
+    ? await lockMembership(db, userId, communityId)
+    : await readMemberships(db, userId);
+  const row = rows.find(({ id }) => id === communityId);
   if (!row) return null;
-  const { role, ...community } = row;
+  const { userId: member, role, ...community } = row;
   return { community, role, isReferent: role === 'referent' };
 }
 

@@ -6,7 +6,7 @@ import type {
   Residence,
 } from '@doorstep/contract';
 import { foldKey } from '@doorstep/contract/fold';
-import type { NotNull } from 'kysely';
+import { type NotNull, sql } from 'kysely';
 import { iso } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { compiledOnce } from '../../platform/database/compiled';
@@ -114,19 +114,29 @@ export async function listResidences(
   }));
 }
 
+const readRemovals = mergedRead(
+  compiledOnce((db, userIds: string[]) =>
+    db
+      .selectFrom('memberships')
+      .innerJoin('communities', 'communities.id', 'memberships.communityId')
+      .select(['userId', 'communityId', 'name', 'removedAt'])
+      .where('userId', 'in', userIds)
+      .where('status', '=', sql.lit('removed'))
+      .whereRef('removedBy', '!=', 'userId')
+      .orderBy('removedAt', 'desc')
+      .$narrowType<{ removedAt: NotNull }>(),
+  ),
+  row => row.userId,
+);
+
 /** Not the communities that they chose to leave. */
 export async function listRemovals(db: Db, userId: string): Promise<Removal[]> {
-  const rows = await db
-    .selectFrom('memberships')
-    .innerJoin('communities', 'communities.id', 'memberships.communityId')
-    .select(['communityId', 'name', 'removedAt'])
-    .where('userId', '=', userId)
-    .where('status', '=', 'removed')
-    .where('removedBy', '!=', userId)
-    .orderBy('removedAt', 'desc')
-    .$narrowType<{ removedAt: NotNull }>()
-    .execute();
-  return rows.map(row => ({ ...row, removedAt: iso(row.removedAt) }));
+  const rows = await readRemovals(db, userId);
+  return rows.map(({ communityId, name, removedAt }) => ({
+    communityId,
+    name,
+    removedAt: iso(removedAt),
+  }));
 }
 
 /** Those of the same name in the same neighbourhood, whatever the case, accents or spacing. */

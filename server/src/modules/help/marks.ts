@@ -4,6 +4,7 @@ import { MINUTE } from '../../platform/clock';
 import { flag } from '../../platform/database/columns';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Db, Tx } from '../../platform/database/database';
+import { mergedRead } from '../../platform/database/together';
 
 const MOST_COUNTED = 100;
 
@@ -11,46 +12,58 @@ const MOST_COUNTED = 100;
 export const MAIL_DELAY_MS = 10 * MINUTE;
 
 /** Open requests by others, newer than the member's last look at the list, that they have not opened. */
-const countUnseen = compiledOnce((db, userId: string, communityId: string) => {
-  const lastLook = db
-    .selectFrom('helpVisits')
-    .select('seenUpTo')
-    .where('userId', '=', userId)
-    .where('communityId', '=', communityId);
-  const unseen = db
-    .selectFrom('helpRequests')
-    .select('createdAt')
-    .where('communityId', '=', communityId)
-    .where('status', '=', 'open')
-    .where('createdAt', '>', db.fn.coalesce(lastLook, sql.lit(0)))
-    .where('authorId', '<>', userId)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('helpMarks')
-            .select('muted')
-            .where('userId', '=', userId)
-            .whereRef('requestId', '=', 'helpRequests.id'),
-        ),
-      ),
-    )
-    .orderBy('createdAt', 'desc')
-    .limit(MOST_COUNTED);
-  return db
-    .selectFrom(unseen.as('unseen'))
-    .select(({ fn }) => fn.countAll<number>().as('count'));
-});
+const countUnseen = mergedRead(
+  compiledOnce((db, userIds: string[]) =>
+    db
+      .selectFrom('memberships as m')
+      .leftJoin('helpVisits', join =>
+        join
+          .onRef('helpVisits.userId', '=', 'm.userId')
+          .onRef('helpVisits.communityId', '=', 'm.communityId'),
+      )
+      .select(({ selectFrom, fn }) => {
+        const unseen = selectFrom('helpRequests')
+          .select('createdAt')
+          .whereRef('helpRequests.communityId', '=', 'm.communityId')
+          .where('helpRequests.status', '=', 'open')
+          .where('createdAt', '>', fn.coalesce('seenUpTo', sql.lit(0)))
+          .whereRef('authorId', '<>', 'm.userId')
+          .where(eb =>
+            eb.not(
+              eb.exists(
+                eb
+                  .selectFrom('helpMarks')
+                  .select('muted')
+                  .whereRef('helpMarks.userId', '=', 'm.userId')
+                  .whereRef('requestId', '=', 'helpRequests.id'),
+              ),
+            ),
+          )
+          .orderBy('createdAt', 'desc')
+          .limit(MOST_COUNTED);
+        const count = selectFrom(unseen.as('unseen')).select(
+          fn.countAll<number>().as('count'),
+        );
+        return ['m.userId', 'm.communityId', count.as('count')];
+      })
+      .where('m.userId', 'in', userIds)
+      .where('m.status', '=', 'active'),
+  ),
+  row => row.userId,
+);
 
-const countUnreadReplies = compiledOnce(
-  (db, userId: string, communityId: string) =>
+const countUnreadReplies = mergedRead(
+  compiledOnce((db, userIds: string[]) =>
     db
       .selectFrom('helpReplies')
       .innerJoin('helpRequests', 'helpRequests.id', 'requestId')
-      .select(({ fn }) => ['requestId', fn.countAll<number>().as('count')])
-      .where('unreadBy', '=', userId)
-      .where('communityId', '=', communityId)
-      .groupBy('requestId')
+      .select(['unreadBy', 'communityId', 'requestId'])
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where('unreadBy', 'in', userIds)
+      .groupBy(['unreadBy', 'communityId', 'requestId'])
       .orderBy('requestId', 'desc'),
+  ),
+  row => row.unreadBy ?? '',
 );
 
 export async function readActivity(
@@ -58,11 +71,18 @@ export async function readActivity(
   userId: string,
   communityId: string,
 ): Promise<HelpActivity> {
-  const [[unseen], unreadReplies] = await Promise.all([
-    countUnseen(db, userId, communityId),
-    countUnreadReplies(db, userId, communityId),
+  const [unseen, unread] = await Promise.all([
+    countUnseen(db, userId),
+    countUnreadReplies(db, userId),
   ]);
-  return { unseenRequests: unseen?.count ?? 0, unreadReplies };
+  const isHere = (row: { communityId: string }): boolean =>
+    row.communityId === communityId;
+  return {
+    unseenRequests: unseen.find(isHere)?.count ?? 0,
+    unreadReplies: unread
+      .filter(isHere)
+      .map(({ requestId, count }) => ({ requestId, count })),
+  };
 }
 
 export async function markSeen(

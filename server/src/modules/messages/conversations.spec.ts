@@ -3,6 +3,7 @@ import type { About } from '@doorstep/contract';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   DAY,
+  MINUTE,
   startTestServer,
   TestChat,
   type TestCommunity,
@@ -177,7 +178,8 @@ describe('the list', () => {
       [1, 2, 3, 4, 5].map(() => home.addMember()),
     );
     for (const other of [...others, others[1]!]) {
-      server.clock.advance(10);
+      // Some share a period of the index, and some do not.
+      server.clock.advance(4 * MINUTE);
       await (await TestChat.open(home.id, home.referent, other)).say('Hello');
     }
     const list = (query = {}) =>

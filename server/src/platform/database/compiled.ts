@@ -20,6 +20,15 @@ function bindingOf(parameter: unknown): Binding {
   return args => (isJsonList ? JSON.stringify(args[at]) : args[at]);
 }
 
+/** PostgreSQL would plan anew at every run for a list that it sees is short. */
+function withListsUnseen({ sql, parameters }: CompiledQuery): string {
+  return sql.replace(/= any\(\$(\d+)\)/g, (test, number) =>
+    JSON.stringify(parameters[number - 1]).includes('u0000')
+      ? `= any((select $${number}::text[])::text[])`
+      : test,
+  );
+}
+
 /**
  * For the few queries that nearly every call runs, where building the SQL costs
  * more than running it. `build` is given stand-ins: it may test an argument for
@@ -37,7 +46,8 @@ export function compiledOnce<Args extends Argument[], Row>(
     ].join();
     let variant = variants.get(key);
     if (!variant) {
-      const query = build(db, ...(args.map(standInFor) as Args)).compile();
+      const built = build(db, ...(args.map(standInFor) as Args)).compile();
+      const query = { ...built, sql: withListsUnseen(built) };
       variants.set(key, (variant = [query, query.parameters.map(bindingOf)]));
     }
     const [query, bindings] = variant;

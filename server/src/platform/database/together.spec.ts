@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { mergedRead, sharedRead } from './together';
 
 const db = { isTransaction: false } as never;
@@ -30,6 +30,30 @@ it('never gives a call a read that started before it came', async () => {
     'before the write',
     'after the write',
   ]);
+});
+
+it('gathers the calls of many turns while a read is under way', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const share = sharedRead<string>();
+  let finish;
+  void share(db, 'a', () => new Promise(done => (finish = done)));
+  const read = vi.fn(async () => 'second');
+  const later: Promise<string>[] = [];
+  for (let turn = 0; turn < 3; turn++) {
+    await nextTurn();
+    later.push(share(db, 'a', read));
+  }
+  finish('first');
+  expect(await Promise.all(later)).toEqual(['second', 'second', 'second']);
+  expect(read).toHaveBeenCalledTimes(1);
+});
+
+it('does not wait for ever behind a read that hangs', async () => {
+  const share = sharedRead<string>();
+  void share(db, 'a', () => new Promise(() => {}));
+  await nextTurn();
+  expect(await share(db, 'a', async () => 'answered')).toBe('answered');
 });
 
 it('reads many keys at once, and gives each caller only their own rows', async () => {

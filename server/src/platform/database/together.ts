@@ -1,8 +1,24 @@
-// Calls that arrive in one turn of the event loop can share a read. It starts
-// only after all of them have arrived, so it is as fresh as one of their own:
-// nothing is remembered, and nothing has to be forgotten.
+// Calls that arrive in one turn of the event loop, or while the same read is
+// under way, share the next. It starts only after all of them have arrived, so
+// it is as fresh as one of their own: nothing is remembered, or has to be forgotten.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from './database';
+
+/** A read that hangs holds up the next for no longer. */
+const PATIENCE_MS = 50;
+
+interface Read<Result> {
+  result: Promise<Result>;
+  hasStarted: boolean;
+}
+
+function endOf(result: Promise<unknown>): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, PATIENCE_MS);
+    const end = (): void => resolve(clearTimeout(timer));
+    result.then(end, end);
+  });
+}
 
 /** For an answer that is the same for all who ask with one key. They check their own access. */
 export function sharedRead<Result>(): (
@@ -10,19 +26,26 @@ export function sharedRead<Result>(): (
   key: string,
   read: () => Promise<Result>,
 ) => Promise<Result> {
-  const waitingOn = new WeakMap<Db, Map<string, Promise<Result>>>();
+  const latestOn = new WeakMap<Db, Map<string, Read<Result>>>();
   return (db, key, read) => {
-    const waiting = waitingOn.get(db) ?? new Map<string, Promise<Result>>();
-    waitingOn.set(db, waiting);
-    let result = waiting.get(key);
-    if (!result) {
-      result = nextTurn().then(() => {
-        waiting.delete(key);
-        return read();
-      });
-      waiting.set(key, result);
+    const latest = latestOn.get(db) ?? new Map<string, Read<Result>>();
+    latestOn.set(db, latest);
+    const last = latest.get(key);
+    if (last && !last.hasStarted) return last.result;
+
+    async function run(): Promise<Result> {
+      if (last) await endOf(last.result);
+      await nextTurn();
+      next.hasStarted = true;
+      try {
+        return await read();
+      } finally {
+        if (latest.get(key) === next) latest.delete(key);
+      }
     }
-    return result;
+    const next: Read<Result> = { result: run(), hasStarted: false };
+    latest.set(key, next);
+    return next.result;
   };
 }
 

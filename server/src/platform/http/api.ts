@@ -11,15 +11,15 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { accepted, invalidField, Refusal } from '../refusal';
 import { chooseLanguage } from '../texts';
-import type { Download, IncomingFile, Session } from './handlers';
+import type { AnyHandler, Download, IncomingFile, Session } from './handlers';
+import { toJson } from './json-answer';
+import { readTogether } from './reads';
 
 declare module 'fastify' {
   interface FastifyRequest {
     session: Session | null;
   }
 }
-
-type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;
 
 const BODY_LIMITS = { none: 64 << 10, session: 4 << 20, editor: 32 << 20 };
 
@@ -79,16 +79,6 @@ function checkedParams(request: FastifyRequest): Record<string, string> {
   return params;
 }
 
-let latest: { answer: unknown; json: Buffer } | undefined;
-
-/** Calls that shared a read are answered one after another, with the same bytes. */
-function toJson(answer: unknown): Buffer {
-  if (!latest || latest.answer !== answer) {
-    latest = { answer, json: Buffer.from(JSON.stringify(answer)) };
-  }
-  return latest.json;
-}
-
 function addRoute(
   ctx: Context,
   app: FastifyInstance,
@@ -118,15 +108,16 @@ function addRoute(
         return reply.headers(headers).send(content);
       }
       if (!route.response) return reply.code(204).send();
-      return reply.type(JSON_TYPE).send(toJson(answer));
+      return reply.type(JSON_TYPE).send(toJson(answer as object));
     },
   });
 }
 
 export function addApi(ctx: Context, app: FastifyInstance): void {
   app.decorateRequest('session', null);
-  for (const module of ctx.modules) {
-    for (const [key, handler] of Object.entries(module.routes ?? {})) {
+  const tables = ctx.modules.map(module => module.routes ?? {});
+  for (const table of [...tables, { readTogether }]) {
+    for (const [key, handler] of Object.entries(table)) {
       const name = key as RouteName;
       const route: RouteDefinition = routes[name];
       for (const prefix of AT_ROOT.includes(name)

@@ -57,3 +57,5 @@ export type RouteHandler<Name extends RouteName> = (
 ) => Promise<Answer<Name>>;
 
 export type RouteHandlers = { [Name in RouteName]?: RouteHandler<Name> };
+
+export type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;

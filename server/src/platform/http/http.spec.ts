@@ -29,7 +29,9 @@ describe('the API', () => {
     const handled = server.ctx.modules.flatMap(module =>
       Object.keys(module.routes ?? {}),
     );
-    expect(handled.sort()).toEqual(Object.keys(routes).sort());
+    expect([...handled, 'readTogether'].sort()).toEqual(
+      Object.keys(routes).sort(),
+    );
   });
 
   test.each(['', '/api/v1'])(

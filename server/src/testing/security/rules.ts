@@ -1,7 +1,7 @@
 // Who may do what, as docs/security.md states it. A route that is missing here
 // fails both the type check and the tests.
 import { randomUUID } from 'node:crypto';
-import type { ErrorCode, RouteName } from '@doorstep/contract';
+import { type ErrorCode, type RouteName, routePath } from '@doorstep/contract';
 import { fileIdOf } from '../../modules/files';
 import type { LooseInput } from '../client';
 import type { TestPerson } from '../makers';
@@ -185,6 +185,13 @@ export const rules: Record<RouteName, Rule | Rule[]> = {
   ),
   setPushToken: rule(anyAccount, at(nowhere, { token: 'device' })),
   exportMe: rule(anyAccount),
+  // reads.spec.ts holds each part to its own route's answer.
+  readTogether: rule(
+    anyAccount,
+    at(nowhere, ({ params }) => ({
+      paths: [routePath('getMe'), routePath('listFeed', params)],
+    })),
+  ),
   getReceipt: rule(
     anyAccount,
     at(scene => ({ clientId: scene.request.clientId })),

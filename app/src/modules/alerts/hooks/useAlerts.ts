@@ -14,7 +14,6 @@ export function useAlerts(
   const { api } = useServices();
   return useInfiniteQuery({
     ...byCursor,
-    meta: { isUrgent: status === 'unresolved' },
     queryKey: alertKeys.list(communityId, status),
     queryFn: ({ pageParam, signal }) =>
       api.call('listAlerts', {
