@@ -29,16 +29,23 @@ export function AuthorLine({
   const secondLine = [time && dates.recent(time), detail]
     .filter(Boolean)
     .join(' · ');
+  const nameText = (
+    <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+      {name}
+    </Text>
+  );
   return (
     <View style={styles.line}>
       <Avatar name={name} photoUrl={photoUrl} icon={icon} />
       <View style={styles.words}>
-        <View style={styles.nameLine}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
-          {badge}
-        </View>
+        {badge ? (
+          <View style={styles.nameLine}>
+            {nameText}
+            {badge}
+          </View>
+        ) : (
+          nameText
+        )}
         {secondLine ? (
           <Text variant="small" color="muted">
             {secondLine}

@@ -18,22 +18,25 @@ export function RequestPreview({
   localUri,
 }: Props): ReactElement {
   const cramped = useIsCramped();
+  const words = (
+    <>
+      <Text variant="subheading">{title}</Text>
+      {body ? <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text> : null}
+    </>
+  );
+  if (!photoUrl && !localUri) return <View style={styles.alone}>{words}</View>;
   return (
     <View style={[styles.frame, !cramped && styles.beside]}>
       <Stack gap="xs" style={!cramped && styles.words}>
-        <Text variant="subheading">{title}</Text>
-        {body ? (
-          <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>
-        ) : null}
+        {words}
       </Stack>
-      {photoUrl || localUri ? (
-        <Photo inert url={photoUrl} localUri={localUri} style={styles.photo} />
-      ) : null}
+      <Photo inert url={photoUrl} localUri={localUri} style={styles.photo} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  alone: { gap: space.xs, marginBottom: space.xs },
   frame: { gap: space.m, marginBottom: space.xs },
   beside: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { flex: 1 },

@@ -51,6 +51,34 @@ export function Bubble({
         : 'theirs';
   const { ink, quiet, link } = looks[look];
   const hasPhoto = Boolean(imageUrl ?? localUri);
+  const isWordsAlone = !hasPhoto && !citation;
+  const words = (
+    <>
+      {removed ? (
+        <Text variant="small" color={ink} style={styles.text}>
+          {t(`message.${removed}`)}
+        </Text>
+      ) : text ? (
+        <LinkedText color={ink} linkColor={link} style={styles.text}>
+          {text}
+        </LinkedText>
+      ) : null}
+      <View style={styles.state}>
+        {isUnsent(entry) ? (
+          <UnsentState item={entry} />
+        ) : (
+          <Text
+            variant="caption"
+            color={quiet}
+            selectable={false}
+            style={styles.text}>
+            {time}
+          </Text>
+        )}
+        {look === 'mine' && <SentMark />}
+      </View>
+    </>
+  );
 
   return (
     <Pressable
@@ -61,6 +89,7 @@ export function Bubble({
         styles.bubble,
         styles[look],
         hasPhoto && styles.withPhoto,
+        isWordsAlone && styles.words,
         endsRun && (isMine ? styles.tailRight : styles.tailLeft),
       ]}>
       {citation && (
@@ -79,31 +108,7 @@ export function Bubble({
           />
         </View>
       )}
-      <View style={styles.words}>
-        {removed ? (
-          <Text variant="small" color={ink} style={styles.text}>
-            {t(`message.${removed}`)}
-          </Text>
-        ) : text ? (
-          <LinkedText color={ink} linkColor={link} style={styles.text}>
-            {text}
-          </LinkedText>
-        ) : null}
-        <View style={styles.state}>
-          {isUnsent(entry) ? (
-            <UnsentState item={entry} />
-          ) : (
-            <Text
-              variant="caption"
-              color={quiet}
-              selectable={false}
-              style={styles.text}>
-              {time}
-            </Text>
-          )}
-          {look === 'mine' && <SentMark />}
-        </View>
-      </View>
+      {isWordsAlone ? words : <View style={styles.words}>{words}</View>}
     </Pressable>
   );
 }

@@ -6,6 +6,7 @@ import { size, space } from '~/styles';
 interface Props {
   sender: string;
   isMine: boolean;
+  endsRun: boolean;
   optionsLabel: string;
   onOptions: (() => void) | undefined;
   notice: ReactNode;
@@ -16,6 +17,7 @@ interface Props {
 export function MessageLine({
   sender,
   isMine,
+  endsRun,
   optionsLabel,
   onOptions,
   notice,
@@ -30,7 +32,7 @@ export function MessageLine({
       aria-label={sender}
       onPointerEnter={point}
       onPointerLeave={leave}
-      style={[styles.line, isMine && styles.mine]}>
+      style={[styles.line, isMine && styles.mine, endsRun && styles.endOfRun]}>
       {children}
       {/* A finger holds the bubble; a mouse, a keyboard and a screen reader find this. */}
       {onOptions && (
@@ -55,7 +57,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: size.gutter,
+    marginBottom: 3,
   },
+  endOfRun: { marginBottom: space.m },
   mine: { flexDirection: 'row-reverse' },
   // The target overhangs a one-line bubble, which stays as low as its text.
   options: {

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '~/common/ui';
 import { useDates, useRowTranslation } from '~/i18n';
 import { defineStyles, size, space } from '~/styles';
@@ -38,7 +37,7 @@ export const TimelineRow = memo(function TimelineRow({
   const showOptions = hasOptions ? () => actions.showOptions(entry) : undefined;
 
   return (
-    <View style={endsRun ? styles.endOfRun : styles.withinRun}>
+    <>
       {startsDay && (
         <Text
           variant="captionStrong"
@@ -62,6 +61,7 @@ export const TimelineRow = memo(function TimelineRow({
       <MessageLine
         sender={sender}
         isMine={isMine}
+        endsRun={endsRun}
         optionsLabel={t('message.options', { sender, time })}
         onOptions={showOptions}
         notice={isUnsent(entry) && <UnsentNotice item={entry} />}>
@@ -75,13 +75,11 @@ export const TimelineRow = memo(function TimelineRow({
           onOpenCited={actions.openCited}
         />
       </MessageLine>
-    </View>
+    </>
   );
 });
 
 const useStyles = defineStyles(colors => ({
-  withinRun: { paddingBottom: 3 },
-  endOfRun: { paddingBottom: space.m },
   day: {
     paddingHorizontal: size.gutter,
     paddingTop: space.m,
