@@ -17,6 +17,8 @@ import type { ThreadState } from './types';
 
 const KEPT_MESSAGES = 500;
 const PAGE_SIZE = 50;
+/** Whatever its size, a page put above the others has the list draw every row again. */
+const OLDER_PAGE_SIZE = 200;
 /** Further behind than this many full pages, the newest page is the quicker way. */
 const MOST_CATCH_UP_PAGES = 4;
 
@@ -85,7 +87,7 @@ export class Thread {
   /** One page, or with `backTo` as many as it takes to reach that time. */
   async loadOlder(backTo?: string | null): Promise<void> {
     if (this.state.get().isLoadingOlder) return;
-    const limit = backTo === undefined ? PAGE_SIZE : limits.pageSizeMax;
+    const limit = backTo === undefined ? OLDER_PAGE_SIZE : limits.pageSizeMax;
     this.publish({ isLoadingOlder: true });
     try {
       await this.fetching(async () => {
