@@ -5,61 +5,16 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { leaveOnEscape } from './leaveOnEscape.web';
+import { placeInOrder } from './rowOrder.web';
 
 type OnLayout = (event: { nativeEvent: { layout: DOMRectReadOnly } }) => void;
 
 interface Props {
   index: number;
-  style: CSSProperties;
+  style: CSSProperties & { top: number };
   onLayout: OnLayout;
   children: ReactNode;
   ref: RefObject<HTMLDivElement | null>;
-}
-
-const restMs = 120;
-const indexes = new WeakMap<Element, number>();
-const unsorted = new Set<Element>();
-let timer: ReturnType<typeof setTimeout> | undefined;
-
-const precedes = (first: Element, second: Element): boolean =>
-  Boolean(
-    first.compareDocumentPosition(second) & Node.DOCUMENT_POSITION_FOLLOWING,
-  );
-
-/** Moves only the cells that are out of place, and never the focused one, which would lose the focus. */
-function sortCells(list: Element): void {
-  const cells = [...list.children].sort(
-    (a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0),
-  );
-  const focused = cells.find(cell => cell.contains(document.activeElement));
-  const fixed = focused ?? cells[Math.floor(cells.length / 2)];
-  if (!fixed) return;
-  const at = cells.indexOf(fixed);
-  let last = fixed;
-  for (const cell of cells.slice(at + 1)) {
-    if (!precedes(last, cell)) last.after(cell);
-    last = cell;
-  }
-  let first = fixed;
-  for (const cell of cells.slice(0, at).reverse()) {
-    if (!precedes(cell, first)) first.before(cell);
-    first = cell;
-  }
-}
-
-function sortAll(): void {
-  unsorted.forEach(sortCells);
-  unsorted.clear();
-}
-
-/** Waits for scrolling to rest, to keep out of its frames, but never past a key press. */
-function sortSoon(list: Element): void {
-  unsorted.add(list);
-  clearTimeout(timer);
-  timer = setTimeout(sortAll, restMs);
-  addEventListener('keydown', sortAll, true);
-  addEventListener('keydown', leaveOnEscape);
 }
 
 // A View would also work out the row's place on the page, through every ancestor. The list wants only its size.
@@ -70,22 +25,25 @@ const sizes = new ResizeObserver(changes => {
 });
 
 // In a plain block, a row that is a button would be only as wide as its text.
-const asView: CSSProperties = { display: 'flex', flexDirection: 'column' };
+const asView: CSSProperties = {
+  display: 'flex',
+  flexDirection: 'column',
+  top: 0,
+  contain: 'layout',
+};
 
-/** A recycled row keeps its place in the page, whose order Tab and screen readers follow. This moves it. */
 export function Cell({
   index,
-  style,
+  style: { top, ...style },
   onLayout,
   children,
   ref,
 }: Props): ReactElement {
   useLayoutEffect(() => {
     const cell = ref.current;
-    if (!cell?.parentElement) return;
+    if (!cell) return;
     sizeListeners.set(cell, onLayout);
-    indexes.set(cell, index);
-    sortSoon(cell.parentElement);
+    placeInOrder(cell, index);
   }, [ref, index, onLayout]);
   useLayoutEffect(() => {
     const cell = ref.current;
@@ -93,8 +51,10 @@ export function Cell({
     sizes.observe(cell);
     return () => sizes.unobserve(cell);
   }, [ref]);
+  // Moved by a transform, a row is neither laid out nor painted again.
+  const transform = `translateY(${Math.round(top)}px)`;
   return (
-    <div ref={ref} style={{ ...asView, ...style }} data-row>
+    <div ref={ref} style={{ ...asView, ...style, transform }} data-row>
       {children}
     </div>
   );
