@@ -19,6 +19,22 @@ test("an event's time is that of the zone given", async () => {
   ).toMatch(/28 mars 2027.*18:00/);
 });
 
+test('French writes the first of a month as an ordinal, and no other day', async () => {
+  const { result } = renderHook(useDates);
+  const dateOf = (day: string) => result.current.date(`${day}T12:00Z`, 'UTC');
+  expect(dateOf('2021-03-01')).not.toContain('1er');
+  await act(() => i18n.changeLanguage('fr'));
+  expect(
+    ['2021-03-01', '2021-08-01', '2021-12-01', '2021-03-21'].map(dateOf),
+  ).toEqual([
+    '1er mars 2021',
+    '1er août 2021',
+    '1er déc. 2021',
+    '21 mars 2021',
+  ]);
+  expect(result.current.day(new Date(2021, 4, 1))).toBe('Samedi 1er mai 2021');
+});
+
 test('a recent moment loses detail as it ages', () => {
   jest.useFakeTimers({ now: new Date(2027, 2, 1, 0, 30) });
   const { recent } = renderHook(useDates).result.current;

@@ -24,6 +24,9 @@ const dayAndMonth = { day: 'numeric', month: 'short' } as const;
 const fullDate = { ...dayAndMonth, year: 'numeric' } as const;
 const longDay = { weekday: 'long', day: 'numeric', month: 'long' } as const;
 
+/** French writes "1er mars", which Intl does not. The letters keep out Canada's "1 h 05". */
+const firstOfMonth = /\b1(?=\s[a-zéû]{3})/;
+
 /** The device's regional variant of a language, so en-US and en-GB keep their own clocks. */
 function regionalTag(language: string): string {
   const match = getLocales().find(locale => locale.languageCode === language);
@@ -67,7 +70,8 @@ function createDateFormats(language: string): DateFormats {
     const key = JSON.stringify(options);
     const formatter = formatters.get(key) ?? createFormatter(tag, options);
     formatters.set(key, formatter);
-    return formatter.format(new Date(moment));
+    const text = formatter.format(new Date(moment));
+    return language === 'fr' ? text.replace(firstOfMonth, '$&er') : text;
   }
 
   return {
