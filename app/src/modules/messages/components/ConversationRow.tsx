@@ -11,7 +11,7 @@ import {
 } from '~/common/ui';
 import { useDates, useRowTranslation } from '~/i18n';
 import { size, space } from '~/styles';
-import { useThreadDraft } from '../hooks/useThreadDraft';
+import { useDraftPreview } from '../hooks/useThreadDraft';
 import { unreadOf, type Peer } from '../service';
 import type { ThreadSummary } from '../utils/threadSummaries';
 
@@ -38,7 +38,7 @@ export const ConversationRow = memo(function ConversationRow({
   const t = useRowTranslation('messages');
   const { communityId, other, conversation, unsent } = summary;
   const peer = { communityId, userId: other.id };
-  const draft = useThreadDraft(peer)[0].trim();
+  const draft = useDraftPreview(peer);
   const name = usePersonName()(other);
   const time = useDates().recent(summary.time);
   const unread = conversation ? unreadOf(conversation) : 0;

@@ -3,9 +3,11 @@ import {
   communityKey,
   useDraft,
   useDraftFile,
+  useServices,
   type LocalFile,
 } from '~/services';
 import type { Peer } from '../service';
+import { useWatchedInFront } from './useWatchedInFront';
 
 const keyOf = ({ communityId, userId }: Peer): QueryKey =>
   communityKey(communityId, 'messages', userId);
@@ -15,6 +17,12 @@ export function useThreadDraft(
 ): [draft: string, setDraft: (text: string) => void] {
   const [draft, setDraft, clearDraft] = useDraft(keyOf(peer), '');
   return [draft, text => (text ? setDraft(text) : clearDraft())];
+}
+
+/** For the list of conversations, which lies behind the thread while its draft is typed. */
+export function useDraftPreview(peer: Peer): string {
+  const draft = useWatchedInFront(useServices().drafts.watch(keyOf(peer)));
+  return typeof draft === 'string' ? draft.trim() : '';
 }
 
 export function useThreadPhoto(

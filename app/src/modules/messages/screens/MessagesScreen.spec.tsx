@@ -32,7 +32,7 @@ const listed = {
 };
 
 test('an arrival updates its own row and renders no other', async () => {
-  const drawn = jest.spyOn(drafts, 'useThreadDraft');
+  const drawn = jest.spyOn(drafts, 'useDraftPreview');
   const { socket } = await renderWithServices(<MessagesScreen />, listed);
   await screen.findByText('From Ben');
   drawn.mockClear();
