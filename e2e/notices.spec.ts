@@ -23,6 +23,23 @@ test('a toast leaves Raise alert clear, and can be closed', async ({
   await expect(toast).toBeHidden();
 });
 
+test('a toast leaves Back free to press', async ({ community, open }) => {
+  const ana = await community.addMember('Ana');
+  const page = await open(ana, '/directory', {
+    viewport: { width: 320, height: 640 },
+  });
+  await untilConnected(page);
+  await say(community, community.referent, ana, 'Hello');
+
+  const toast = (await page
+    .getByRole('button', { name: /Sent you/ })
+    .boundingBox())!;
+  const back = (await page
+    .getByRole('button', { name: 'Back' })
+    .boundingBox())!;
+  expect(toast.x).toBeGreaterThan(back.x + back.width);
+});
+
 testFromScratch(
   'an alert’s question and Admin count those who joined since the app opened',
   async ({ community, open }) => {

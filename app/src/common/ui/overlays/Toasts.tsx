@@ -10,10 +10,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWatched } from '~/services';
 import { defineStyles, radius, size, space, useIsCramped } from '~/styles';
 import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { Icon, type IconName } from '../icons/Icon';
+import { backButtonsShown } from '../screen/BackButton';
 import { errorText } from '../states/errorText';
 import { useAnnouncement } from '../states/useAnnouncement';
 import { Text } from '../typography/Text';
@@ -100,29 +102,41 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
         role="status"
         aria-live="polite"
         style={[styles.lane, { top: top + space.s }]}>
-        {toast?.onPress ? (
-          <View style={[look, styles.withClose]}>
-            <Tappable
-              feedback="dim"
-              style={styles.target}
-              onPress={() => {
-                setToast(null);
-                toast.onPress?.();
-              }}>
-              {content}
-            </Tappable>
-            <IconButton
-              icon="close"
-              label={t('close')}
-              color={ink}
-              onPress={() => setToast(null)}
-            />
-          </View>
-        ) : (
-          toast && <View style={[look, styles.untouched]}>{content}</View>
+        {toast && (
+          <BesideBack>
+            {toast.onPress ? (
+              <View style={[look, styles.withClose]}>
+                <Tappable
+                  feedback="dim"
+                  style={styles.target}
+                  onPress={() => {
+                    setToast(null);
+                    toast.onPress?.();
+                  }}>
+                  {content}
+                </Tappable>
+                <IconButton
+                  icon="close"
+                  label={t('close')}
+                  color={ink}
+                  onPress={() => setToast(null)}
+                />
+              </View>
+            ) : (
+              <View style={[look, styles.untouched]}>{content}</View>
+            )}
+          </BesideBack>
         )}
       </View>
     </ToastContext>
+  );
+}
+
+function BesideBack({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const hasBack = useWatched(backButtonsShown) > 0;
+  return (
+    <View style={[styles.slot, hasBack && styles.besideBack]}>{children}</View>
   );
 }
 
@@ -135,12 +149,16 @@ const useStyles = defineStyles(colors => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  slot: {
+    width: '100%',
+    maxWidth: size.column - 2 * space.s,
+    pointerEvents: 'box-none',
+  },
+  besideBack: { paddingLeft: size.target },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
-    width: '100%',
-    maxWidth: size.column - 2 * space.s,
     minHeight: size.target,
     paddingHorizontal: space.l,
     paddingVertical: space.xs,

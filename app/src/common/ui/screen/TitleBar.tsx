@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, size, space } from '~/styles';
-import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { Text } from '../typography/Text';
+import { BackButton } from './BackButton';
 import { OfflineBar } from './OfflineBar';
 
 export interface TitleBarProps {
@@ -28,16 +27,13 @@ export function TitleBar({
   actions,
   onBack,
 }: TitleBarProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const titleVariant = leading ? 'subheading' : onBack ? 'heading' : 'title';
   return (
     <View style={[styles.ground, { paddingTop: top }]}>
       <View style={[styles.bar, onBack && styles.withBack]}>
-        {onBack && (
-          <IconButton icon="arrow-back" label={t('back')} onPress={onBack} />
-        )}
+        {onBack && <BackButton onPress={onBack} />}
         <View style={styles.titleBlock}>
           {/* Behind the words, so that the title stays a heading and a press tints the ground. */}
           {titleAction && (
