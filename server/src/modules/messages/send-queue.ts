@@ -43,9 +43,12 @@ class Lane {
     while (storing || this.#waiting.length > 0) {
       if (!storing) await this.#gather();
       const answers = await (storing ?? this.#storeNext());
-      // The next batch sets off first, and is stored while this one is answered.
-      storing = this.#waiting.length > 0 ? this.#storeNext() : undefined;
-      await new Promise(resolve => process.nextTick(resolve));
+      storing = undefined;
+      if (this.#waiting.length > 0 && sendThreadOf(this.ctx).isReady) {
+        // The next sets off first, and is stored while this one is answered.
+        storing = this.#storeNext();
+        await new Promise(resolve => process.nextTick(resolve));
+      }
       await answerAll(this.ctx, answers);
       for (const [send, answer] of answers) {
         if (answer instanceof Refusal && this.#cutOff.has(send.origin)) {
