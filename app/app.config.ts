@@ -7,7 +7,7 @@ const blue = '#1570B8';
 const config: ExpoConfig = {
   name: 'Doorstep',
   slug: 'doorstep',
-  version: '1.1.0',
+  version: '1.2.0',
   scheme: 'doorstep',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
