@@ -13,7 +13,7 @@ export interface Check {
 }
 
 const REFUSAL =
-  /^{?\s*(throw|return {\s*refusal:) new Refusal\('(not_found|request_deleted|forbidden|\w+_only|unauthenticated|file_not_yours|not_a_member|person_\w+)'/;
+  /^{?\s*(throw new Refusal\(|return )'(not_found|request_deleted|forbidden|\w+_only|unauthenticated|file_not_yours|not_a_member|person_\w+)'/;
 const DESCRIBES = /describe\w*\(\s*db\b/;
 const GUARD_CALL = /^await (access(?!CodeMask)[A-Z]|refuseIf)/;
 const STANDING = /^'(\w+\.)?(status' '=' 'active'|hidden' '=' 0|directoryVis)/;

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { v7 } from 'uuid';
 
 /** Time-ordered, so that new rows land at the end of their index. */
@@ -12,5 +12,5 @@ export function newSecret(): string {
 
 /** Secrets are stored hashed: a copy of the database opens no account. */
 export function hashSecret(secret: string): string {
-  return createHash('sha256').update(secret).digest('base64url');
+  return hash('sha256', secret, 'base64url');
 }

@@ -10,6 +10,7 @@ import {
   type TestPerson,
   type TestServer,
 } from '../../testing';
+import { periodOf } from './records';
 
 let server: TestServer;
 let home: TestCommunity;
@@ -193,6 +194,43 @@ describe('the list', () => {
     expect((await list({ userId: others[0]!.id })).items).toHaveLength(1);
     expect((await list({ communityId: 'another' })).items).toEqual([]);
     expect(await server.queriesOf(list)).toHaveLength(1);
+  });
+
+  it('gives its longest first page to several at once, as shorter pages would', async () => {
+    const { referent, params } = home;
+    const others = [];
+    const sent: string[] = [];
+    // The page ends inside a period, and the last thread has no message.
+    for (let at = 0; at <= 510; at++) {
+      others.push(await home.addMember());
+      const body = { userId: referent.id };
+      const { id } = await others[at].call('openConversation', {
+        params,
+        body,
+      });
+      const lastMessageAt = (510 - at) * 3 * MINUTE;
+      await server.ctx.db
+        .updateTable('threads')
+        .set({ lastMessageAt, period: periodOf(lastMessageAt) })
+        .where('id', '=', id)
+        .execute();
+      if (lastMessageAt > 0) sent.push(id);
+    }
+    const list = (person, query) => person.call('listConversations', { query });
+    const idsIn = ({ items }) => items.map(each => each.id);
+    const [first, second, last] = await Promise.all(
+      [referent, others[1], others[510]].map(each =>
+        list(each, { limit: 500 }),
+      ),
+    );
+    const rest = await list(referent, { limit: 500, cursor: first.nextCursor });
+    expect([...idsIn(first), ...idsIn(rest)]).toEqual(sent);
+    expect(first.items.slice(0, 499)).toEqual(
+      (await list(referent, { limit: 499 })).items,
+    );
+    expect(second).toEqual(await list(others[1], {}));
+    expect(second.items).toHaveLength(1);
+    expect(last.items).toEqual([]);
   });
 
   it('masks access codes in previews, those added later too, and not in the thread', async () => {

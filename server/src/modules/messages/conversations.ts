@@ -1,25 +1,18 @@
-import {
-  type Conversation,
-  limits,
-  type Page,
-  type RouteQuery,
-  type UnreadCount,
-} from '@doorstep/contract';
+import type { Conversation, UnreadCount } from '@doorstep/contract';
 import { type InferResult, sql } from 'kysely';
 import { iso } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { compiledOnce } from '../../platform/database/compiled';
 import type { Db } from '../../platform/database/database';
-import { decodeCursor, encodeCursor } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
 import { toPerson } from '../accounts';
 import { accessCodeMask } from '../notifications';
 import { isShown, readOnlyReason } from './access';
-import { periodOf, toUnreadCount } from './records';
+import { toUnreadCount } from './records';
 
-function conversationsIn(db: Db) {
-  return db
-    .selectFrom('threads')
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Kysely infers it
+export function conversationsIn(db: Db, threads = db.selectFrom('threads')) {
+  return threads
     .innerJoin('communities', 'communities.id', 'threads.communityId')
     .innerJoin('users', 'users.id', 'threads.otherId')
     .innerJoin('memberships as mine', join =>
@@ -72,7 +65,7 @@ function lastKindOf(row: ConversationRow): Conversation['lastKind'] {
   return row.text === null ? 'photo' : 'text';
 }
 
-async function toConversation(
+export async function toConversation(
   ctx: Context,
   row: ConversationRow,
 ): Promise<Conversation> {
@@ -112,73 +105,6 @@ export async function readConversation(
   const row = rows.find(each => each.userId === userId);
   if (!row || !isShown(row)) throw new Refusal('not_found');
   return toConversation(ctx, row);
-}
-
-const readLatest = compiledOnce(
-  (
-    db,
-    userId: string,
-    communityId: string | null,
-    otherId: string | null,
-    lastPeriod: number,
-    beforeTime: number,
-    beforeId: string,
-    limit: number,
-  ) => {
-    // With one person, a sum keeps the planner off the index of all by time.
-    const period = otherId
-      ? sql<number>`"threads"."period" + 0`
-      : sql.ref<number>('threads.period');
-    let query = conversationsIn(db)
-      .where('threads.userId', '=', userId)
-      .where(period, '>', 0)
-      .where(period, '<=', lastPeriod)
-      .where(
-        sql<boolean>`("threads"."lastMessageAt", "threads"."id") < (${beforeTime}, ${beforeId})`,
-      );
-    if (communityId)
-      query = query.where('threads.communityId', '=', communityId);
-    if (otherId) query = query.where('threads.otherId', '=', otherId);
-    return query
-      .orderBy(period, 'desc')
-      .orderBy('threads.lastMessageAt', 'desc')
-      .orderBy('threads.id', 'desc')
-      .limit(limit);
-  },
-);
-
-export async function listConversations(
-  ctx: Context,
-  userId: string,
-  query: RouteQuery<'listConversations'>,
-): Promise<Page<Conversation>> {
-  const {
-    communityId = null,
-    userId: otherId = null,
-    cursor,
-    limit = limits.pageSize,
-  } = query;
-  const [time, id] = cursor
-    ? decodeCursor(cursor, ['number', 'string'])
-    : [Number.MAX_SAFE_INTEGER, ''];
-  const rows = await readLatest(
-    ctx.db,
-    userId,
-    communityId,
-    otherId,
-    periodOf(time),
-    time,
-    id,
-    limit + 1,
-  );
-  const last = rows.length > limit && rows[limit - 1];
-  const items: Conversation[] = [];
-  for (const row of rows.slice(0, limit))
-    items.push(await toConversation(ctx, row));
-  return {
-    items,
-    nextCursor: last ? encodeCursor([last.lastMessageAt, last.id]) : null,
-  };
 }
 
 export async function listUnread(

@@ -2,12 +2,9 @@ import type { Conversation } from '@doorstep/contract';
 import type { Context } from '../../platform/context';
 import type { RouteHandlers } from '../../platform/http/handlers';
 import { accessThread } from './access';
-import {
-  listConversations,
-  listUnread,
-  readConversation,
-} from './conversations';
+import { listUnread, readConversation } from './conversations';
 import { listMessages } from './history';
+import { listConversations } from './list';
 import { markRead, mute } from './marks';
 import { openConversation } from './open';
 import { deleteMessage } from './removal';
