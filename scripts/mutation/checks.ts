@@ -17,6 +17,8 @@ const REFUSAL =
 const DESCRIBES = /describe\w*\(\s*db\b/;
 const GUARD_CALL = /^await (access(?!CodeMask)[A-Z]|refuseIf)/;
 const STANDING = /^'(\w+\.)?(status' '=' 'active'|hidden' '=' 0|directoryVis)/;
+/** It only narrows a `mergedRead`, which gives each caller their own rows regardless. */
+const MERGED = /'in' userIds$/;
 
 /** `a || b` is two checks, but `!a || !b` is one: nothing was found. */
 function partsOf(test: ts.Expression): ts.Expression[] {
@@ -91,7 +93,7 @@ export function findChecks(file: string): Check[] {
       /^where(Ref)?$/.test(node.expression.name.text)
     ) {
       const filter = node.arguments.map(each => each.getText()).join(' ');
-      if (isAccess || STANDING.test(filter)) {
+      if ((isAccess && !MERGED.test(filter)) || STANDING.test(filter)) {
         const start = node.expression.expression.end;
         add(node, start, at => `.$call(q => probe.skips(${at}) ? q : q`);
       }

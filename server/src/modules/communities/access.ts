@@ -46,10 +46,11 @@ export async function findAccess(
   userId: string,
   communityId: string,
 ): Promise<Access | null> {
-  const rows = db.isTransaction
+  const [row] = db.isTransaction
     ? await lockMembership(db, userId, communityId)
-    : await readMemberships(db, userId);
-  const row = rows.find(({ id }) => id === communityId);
+    : (await readMemberships(db, userId)).filter(
+        ({ id }) => id === communityId,
+      );
   if (!row) return null;
   const { userId: member, role, ...community } = row;
   return { community, role, isReferent: role === 'referent' };

@@ -46,8 +46,7 @@ const countUnseen = mergedRead(
         );
         return ['m.userId', 'm.communityId', count.as('count')];
       })
-      .where('m.userId', 'in', userIds)
-      .where('m.status', '=', 'active'),
+      .where('m.userId', 'in', userIds),
   ),
   row => row.userId,
 );
