@@ -11,6 +11,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { accepted, invalidField, Refusal } from '../refusal';
 import { chooseLanguage } from '../texts';
+import { afterArrivals } from './arrivals';
 import type { AnyHandler, Download, IncomingFile, Session } from './handlers';
 import { toJson } from './json-answer';
 import { readTogether } from './reads';
@@ -116,7 +117,10 @@ function addRoute(
 export function addApi(ctx: Context, app: FastifyInstance): void {
   app.decorateRequest('session', null);
   const tables = ctx.modules.map(module => module.routes ?? {});
-  for (const table of [...tables, { readTogether }]) {
+  const lull = afterArrivals(app.server);
+  const catchUp: typeof readTogether = (...call) =>
+    lull().then(() => readTogether(...call));
+  for (const table of [...tables, { readTogether: catchUp }]) {
     for (const [key, handler] of Object.entries(table)) {
       const name = key as RouteName;
       const route: RouteDefinition = routes[name];
