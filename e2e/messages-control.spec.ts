@@ -49,6 +49,7 @@ test('a muted thread counts its messages and sends no push', async ({
 }) => {
   await say(community, ana, ben, 'Hello');
   const page = await open(ana, threadPath(community, ben));
+  await expect(bubble(page, 'Hello')).toBeVisible();
 
   await page.getByRole('button', { name: 'Conversation options' }).click();
   await page.getByRole('button', { name: /^Mute/ }).click();

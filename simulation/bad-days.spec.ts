@@ -298,19 +298,19 @@ it('jumps to the newest page when thousands behind, and pages back without a gap
 });
 
 it('keeps the last 500 messages for offline, and pages on from there', async () => {
-  await benMisses(600);
+  await benMisses(800);
   bensPhone.setReception('good');
   await pass(3000);
   bensPhone.setReception('airplane');
   await restart(bensPhone);
   await openThread(bensPhone, ana);
-  expect(textsOn(bensPhone)).toEqual(numbered(500, 101));
+  expect(textsOn(bensPhone)).toEqual(numbered(500, 301));
 
   bensPhone.setReception('good');
   await world.timeline.finish(
     bensPhone.tab.messaging.loadOlder(world.peer(ana)),
   );
-  expect(textsOn(bensPhone)).toEqual(numbered(550, 51));
+  expect(textsOn(bensPhone)).toEqual(numbered(700, 101));
 });
 
 it("shows the server's order on a phone whose clock was set back a day", async () => {
