@@ -54,7 +54,22 @@ test('a thread stays filled and steady as it is scrolled back over a new page, a
   await expect(bubble(page, 'Message 400.')).toBeInViewport();
   await expect(bubble(page, 'Message 380.')).toBeAttached();
 
-  expect(await glide(page, [-25, 160], [25, 40], [-60, 30])).toEqual(steady);
+  // The page lands between two glides: for 100 ms after, FlashList hears no scroll.
+  let release!: () => void;
+  const held = new Promise<void>(resolve => (release = resolve));
+  await page.context().route(/\/messages\?.*before=/, async route => {
+    await held;
+    await route.fallback();
+  });
+
+  expect(await glide(page, [-25, 64])).toEqual(steady);
+  await page.waitForTimeout(500);
+  const resting = glide(page, [0, 120]);
+  const landed = page.waitForResponse(/\/messages\?.*before=/);
+  release();
+  await landed;
+  expect(await resting).toEqual(steady);
+  expect(await glide(page, [-25, 100], [25, 40], [-60, 30])).toEqual(steady);
 
   await expect(bubble(page, 'Message 350.')).not.toBeAttached();
 });
