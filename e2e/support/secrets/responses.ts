@@ -1,4 +1,4 @@
-import { apiPrefix, type RouteName, routes } from '@doorstep/contract';
+import { matchPath, type RouteName, routes } from '@doorstep/contract';
 import type { Page } from '@playwright/test';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import type { IncomingMessage, ServerResponse } from 'node:http';
@@ -11,18 +11,18 @@ export interface Call {
   answers: Promise<Answer[]>;
 }
 
-const patterns = Object.entries(routes)
-  .map(([name, { method, path }]) => ({
-    name: name as RouteName,
-    line: new RegExp(
-      `^${method} ${apiPrefix}${path.replace(/:\w+/g, '[^/?]+')}(\\?|$)`,
-    ),
-    params: path.split(':').length,
-  }))
-  .sort((a, b) => a.params - b.params);
+const paramsOf = (name: RouteName) => routes[name].path.split(':').length;
 
-function routeOf(method?: string, address?: string): RouteName | undefined {
-  return patterns.find(({ line }) => line.test(`${method} ${address}`))?.name;
+/** Those with fewer parameters come first, as a fixed word wins over one. */
+const names = (Object.keys(routes) as RouteName[]).sort(
+  (a, b) => paramsOf(a) - paramsOf(b),
+);
+
+function routeOf(method?: string, address = ''): RouteName | undefined {
+  const [path] = address.split('?');
+  return names.find(
+    name => routes[name].method === method && matchPath(name, path),
+  );
 }
 
 /** Reads made together are each held to their own route's rules. */

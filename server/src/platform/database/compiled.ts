@@ -11,10 +11,15 @@ function standInFor(argument: Argument, at: number): Argument {
   return Array.isArray(argument) ? [`\0${at}`] : `\0${at}`;
 }
 
-function bindingOf(parameter: unknown): Binding {
+/** The place of the argument that a parameter stands in for. Null for a constant. */
+function placeOf(parameter: unknown): number | null {
   const mark = /u0000(\d+)/.exec(JSON.stringify(parameter));
-  if (!mark) return () => parameter;
-  const at = Number(mark[1]);
+  return mark && Number(mark[1]);
+}
+
+function bindingOf(parameter: unknown): Binding {
+  const at = placeOf(parameter);
+  if (at === null) return () => parameter;
   // The SQLite compiler binds a list as JSON.
   const isJsonList = typeof parameter === 'string' && parameter[0] === '[';
   return args => (isJsonList ? JSON.stringify(args[at]) : args[at]);
@@ -23,7 +28,7 @@ function bindingOf(parameter: unknown): Binding {
 /** PostgreSQL would plan anew at every run for a list that it sees is short. */
 function withListsUnseen({ sql, parameters }: CompiledQuery): string {
   return sql.replace(/= any\(\$(\d+)\)/g, (test, number) =>
-    JSON.stringify(parameters[number - 1]).includes('u0000')
+    placeOf(parameters[number - 1]) !== null
       ? `= any((select $${number}::text[])::text[])`
       : test,
   );
